@@ -1,0 +1,37 @@
+// Every route of the API, and the types that callers derive from them.
+
+import type { z } from 'zod';
+import { accountRoutes, signInRoutes } from './accounts';
+import { feedRoutes } from './feed';
+import { fileRoutes } from './files';
+import { forumRoutes } from './forums';
+import { newsRoutes } from './news';
+import { notificationRoutes } from './notifications';
+import { peopleRoutes } from './people';
+import type { ParamNames } from './route';
+import { systemRoutes } from './system';
+
+export const contract = {
+  ...systemRoutes,
+  ...signInRoutes,
+  ...accountRoutes,
+  ...peopleRoutes,
+  ...fileRoutes,
+  ...notificationRoutes,
+  ...feedRoutes,
+  ...newsRoutes,
+  ...forumRoutes,
+};
+
+export type Contract = typeof contract;
+export type RouteKey = keyof Contract;
+
+export type RouteInput<Key extends RouteKey> = ([ParamNames<Key>] extends [never]
+  ? { params?: never }
+  : { params: Record<ParamNames<Key>, string> }) &
+  (Contract[Key] extends { query: infer Query } ? { query?: z.input<Query> } : unknown) &
+  (Contract[Key] extends { body: infer Body } ? { body: z.input<Body> } : unknown);
+
+export type RouteOutput<Key extends RouteKey> = Contract[Key] extends { response: infer Response }
+  ? z.output<Response>
+  : void;
