@@ -1,0 +1,7 @@
+import type { CollegeSettings } from '@server/platform/scope';
+
+/** An exact match, so that neither a subdomain nor a look-alike passes. */
+export function isCollegeAddress({ domains }: CollegeSettings, email: string) {
+  const domain = /^[^@]+@([^@]+)$/.exec(email)?.[1];
+  return domain !== undefined && domains.includes(domain.toLowerCase());
+}

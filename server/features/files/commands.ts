@@ -1,0 +1,57 @@
+import { parse } from 'node:path';
+import { and, eq, lt, notExists } from 'drizzle-orm';
+import { DAY, HOUR } from '@domain/rules/college-time';
+import { arg, only, prepared } from '@server/platform/database/prepared';
+import type { Job } from '@server/platform/jobs';
+import type { Tx } from '@server/platform/scope';
+import type { CleanFile } from './clean';
+import { attachments, fileChunks, files, fileVariant } from './tables';
+
+export const CHUNK_BYTES = 512 * 1024;
+const UNATTACHED_KEPT_FOR = 2 * DAY;
+
+const insertChunk = prepared(db =>
+  db.insert(fileChunks).values({
+    fileId: arg('id'),
+    variant: arg('variant'),
+    position: arg('position'),
+    bytes: arg('bytes'),
+  })
+);
+
+export async function storeFile({ db, member, now }: Tx, givenName: string, file: CleanFile) {
+  const { id } = only(
+    await db
+      .insert(files)
+      .values({
+        uploaderId: member.id,
+        name: `${parse(givenName).name || 'file'}.${file.extension}`,
+        mediaType: file.mediaType,
+        size: file.full.length,
+        createdAt: now,
+      })
+      .returning({ id: files.id })
+  );
+  for (const variant of fileVariant.enumValues) {
+    const whole = file[variant];
+    for (let position = 0; whole && position * CHUNK_BYTES < whole.length; position++) {
+      const bytes = whole.subarray(position * CHUNK_BYTES, (position + 1) * CHUNK_BYTES);
+      await insertChunk(db, { id, variant, position, bytes });
+    }
+  }
+  return id;
+}
+
+export const clearUnattachedFiles: Job = {
+  name: 'clear unattached files',
+  everyMs: HOUR,
+  run: ({ database: { db }, clock }) =>
+    db
+      .delete(files)
+      .where(
+        and(
+          lt(files.createdAt, new Date(+clock() - UNATTACHED_KEPT_FOR)),
+          notExists(db.select().from(attachments).where(eq(attachments.fileId, files.id)))
+        )
+      ),
+};

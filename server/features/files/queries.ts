@@ -1,0 +1,69 @@
+import { pipeline } from 'node:stream/promises';
+import { and, eq } from 'drizzle-orm';
+import type { StoredFile } from '@domain/contract/files';
+import { fileUrl } from '@domain/rules/addresses';
+import { arg, prepared } from '@server/platform/database/prepared';
+import type { RawAnswer } from '@server/platform/http/handlers';
+import { notFound } from '@server/platform/http/refusal';
+import type { Runtime } from '@server/platform/runtime';
+import type { Call } from '@server/platform/scope';
+import { CHUNK_BYTES } from './commands';
+import { attachments, fileChunks, files, type FileVariant } from './tables';
+
+const selectFileWithHolders = prepared(db =>
+  db
+    .select({ file: files, holder: attachments })
+    .from(files)
+    .leftJoin(attachments, eq(attachments.fileId, files.id))
+    .where(eq(files.id, arg('id')))
+);
+
+const selectChunk = prepared(db =>
+  db
+    .select({ bytes: fileChunks.bytes })
+    .from(fileChunks)
+    .where(
+      and(
+        eq(fileChunks.fileId, arg('id')),
+        eq(fileChunks.variant, arg('variant')),
+        eq(fileChunks.position, arg('position'))
+      )
+    )
+);
+
+/** For those who may read a record that holds it or, while none does, for its uploader. */
+export async function loadFile(call: Call & { runtime: Runtime }, id: string): Promise<StoredFile> {
+  const mayRead = ({ kind, recordId }: typeof attachments.$inferSelect) =>
+    call.runtime.features.map(feature => feature.fileReaders?.[kind]).find(Boolean)?.(
+      call,
+      recordId
+    );
+
+  for (const { file, holder } of await selectFileWithHolders(call.db, { id })) {
+    if (holder ? await mayRead(holder) : file.uploaderId === call.member.id) {
+      return { id, url: fileUrl(id), name: file.name, mediaType: file.mediaType, size: file.size };
+    }
+  }
+  throw notFound('file');
+}
+
+export function sendFile({ db }: Call, file: StoredFile, variant: FileVariant): RawAnswer {
+  if (variant === 'thumb' && !file.mediaType.startsWith('image/')) throw notFound('thumbnail');
+
+  async function* chunks() {
+    for (let position = 0; ; position++) {
+      const [chunk] = await selectChunk(db, { id: file.id, variant, position });
+      if (chunk) yield chunk.bytes;
+      if (chunk?.bytes.length !== CHUNK_BYTES) return;
+    }
+  }
+
+  return async response => {
+    response.attachment(file.name).type(variant === 'thumb' ? 'image/jpeg' : file.mediaType);
+    if (variant === 'full') response.setHeader('Content-Length', file.size);
+    await pipeline(chunks, response).catch((error: NodeJS.ErrnoException) => {
+      // Readers often leave before the end.
+      if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+    });
+  };
+}

@@ -1,0 +1,78 @@
+// Adding a post to a thread.
+
+import { and, eq, notExists, sql } from 'drizzle-orm';
+import { maySee, threadAbilities } from '@domain/rules/forums';
+import { arg, only, prepared } from '@server/platform/database/prepared';
+import { conflict, found } from '@server/platform/http/refusal';
+import type { Tx } from '@server/platform/scope';
+import { users } from '../accounts/tables';
+import { notify } from '../notifications/notify';
+import { hintReaders } from './hints';
+import { viewerArgs, visible } from './policy';
+import { posts, threadMutes, threads } from './tables';
+
+const insertPost = prepared(db =>
+  db
+    .insert(posts)
+    .values({
+      threadId: arg('threadId'),
+      position: arg('position'),
+      body: arg('body'),
+      authorId: arg('authorId'),
+      createdAt: arg('now'),
+    })
+    .returning({ id: posts.id })
+);
+
+const countReply = prepared(db =>
+  db
+    .update(threads)
+    .set({
+      replyCount: sql`${threads.replyCount} + 1`,
+      lastPosition: sql`${threads.lastPosition} + 1`,
+      lastPostAt: sql`greatest(${threads.lastPostAt}, ${arg('now')})`,
+    })
+    .where(and(eq(threads.id, arg('threadId')), visible(threads)))
+    .returning()
+);
+
+const selectFollowers = prepared(db => {
+  const mute = and(eq(threadMutes.threadId, posts.threadId), eq(threadMutes.userId, users.id));
+  return db
+    .selectDistinct({ id: users.id, role: users.role })
+    .from(posts)
+    .innerJoin(users, eq(users.id, posts.authorId))
+    .where(
+      and(eq(posts.threadId, arg('threadId')), notExists(db.select().from(threadMutes).where(mute)))
+    );
+});
+
+export async function addPost(
+  { db, member, now }: Tx,
+  post: { threadId: string; position: number; body: string }
+) {
+  return only(await insertPost(db, { ...post, authorId: member.id, now })).id;
+}
+
+export async function reply(tx: Tx, threadId: string, body: string) {
+  const { db, member, now } = tx;
+  // Counting first takes the thread's lock. A refusal rolls the count back.
+  const thread = found(await countReply(db, { threadId, now, ...viewerArgs(member) }), 'thread');
+  if (!threadAbilities(member, thread).reply) {
+    throw conflict('locked', 'This thread is locked, so it takes no more replies');
+  }
+  const postId = await addPost(tx, { threadId, position: thread.lastPosition, body });
+
+  const followers = await selectFollowers(db, { threadId });
+  const readers = followers.filter(follower => maySee(follower, thread)).map(({ id }) => id);
+  // Without the reply's words, since a push can't be taken back if the post is hidden.
+  await notify(tx, readers, {
+    category: 'forum_replies',
+    title: `${member.name} replied`,
+    body: thread.title,
+    link: `/threads/${threadId}`,
+    sourceId: postId,
+  });
+  hintReaders(tx, [thread], 'post:new', { threadId, postId, forumId: thread.forumId });
+  return postId;
+}

@@ -1,0 +1,100 @@
+import { eq } from 'drizzle-orm';
+import type { NewsInput } from '@domain/contract/news';
+import { markProblem, withMarks } from '@domain/rules/news';
+import { excerptOf } from '@domain/rules/text';
+import { only } from '@server/platform/database/prepared';
+import { found, invalid } from '@server/platform/http/refusal';
+import { plainTextOf } from '@server/platform/markdown';
+import type { Tx } from '@server/platform/scope';
+import { audit } from '../audit/record';
+import { attachFiles, detachFiles } from '../files/attachments';
+import { notify, retract } from '../notifications/notify';
+import { news } from './tables';
+
+type Item = typeof news.$inferSelect;
+
+// Enough Markdown for any excerpt, however many links it starts with.
+const EXCERPT_SOURCE = 2000;
+
+const verbs = {
+  draft: { draft: 'Drafted', published: 'Published' },
+  published: { draft: 'Withdrew', published: 'Edited' },
+};
+
+/** Residents hear nothing of a draft, not even its id. */
+function hint(tx: Tx, newsId: string, ...versions: Item[]) {
+  const wasPublic = versions.some(item => item.status === 'published');
+  tx.emit(wasPublic ? 'everyone' : 'staff', 'feed:updated', { newsId });
+}
+
+const announce = (tx: Tx, { id, title, excerpt, isSafety }: Item) =>
+  notify(tx, 'everyone', {
+    category: 'announcements',
+    title,
+    body: excerpt,
+    link: `/news/${id}`,
+    sourceId: id,
+    isSafety,
+  });
+
+async function applyChange(tx: Tx, before: Item, change: Partial<NewsInput>) {
+  const { id } = before;
+  const { status = before.status, body = before.body, imageIds: fileIds } = change;
+  const marks = withMarks(before, change);
+  const problem = markProblem(marks);
+  if (problem) throw invalid(problem.field, problem.message);
+  if (fileIds) await attachFiles(tx, { kind: 'news', recordId: id, fileIds, field: 'imageIds' });
+
+  const published = status === 'published';
+  const after = only(
+    await tx.db
+      .update(news)
+      .set({
+        ...change,
+        ...marks,
+        excerpt: excerptOf(plainTextOf(body.slice(0, EXCERPT_SOURCE))),
+        publishedAt: published ? (before.publishedAt ?? tx.now) : null,
+        announced: published && (before.announced || marks.isAnnouncement),
+        updatedAt: tx.now,
+      })
+      .where(eq(news.id, id))
+      .returning()
+  );
+
+  if (after.announced && !before.announced) await announce(tx, after);
+  if (before.announced && !after.announced) await retract(tx, [id]);
+  const verb = verbs[before.status][status];
+  await audit(tx, `news.${verb.toLowerCase()}`, id, `${verb} “${after.title}”`);
+  hint(tx, id, before, after);
+  return id;
+}
+
+/** Every item starts as a draft, so that publishing happens in one place. */
+export async function createNews(tx: Tx, input: NewsInput) {
+  const { title, body } = input;
+  const drafts = await tx.db
+    .insert(news)
+    .values({
+      title,
+      body,
+      excerpt: '',
+      status: 'draft',
+      authorId: tx.member.id,
+      updatedAt: tx.now,
+    })
+    .returning();
+  return applyChange(tx, only(drafts), input);
+}
+
+export async function changeNews(tx: Tx, id: string, change: Partial<NewsInput>) {
+  const items = await tx.db.select().from(news).where(eq(news.id, id)).for('update');
+  return applyChange(tx, found(items, 'news item'), change);
+}
+
+export async function deleteNews(tx: Tx, id: string) {
+  const item = found(await tx.db.delete(news).where(eq(news.id, id)).returning(), 'news item');
+  await detachFiles(tx, { kind: 'news', recordId: id });
+  await retract(tx, [id]);
+  await audit(tx, 'news.deleted', id, `Deleted “${item.title}”`);
+  hint(tx, id, item);
+}

@@ -1,0 +1,26 @@
+// Routes about the server and the college as a whole.
+
+import { systemRoutes } from '@domain/contract/system';
+import type { Feature } from '@server/platform/feature';
+import { implement } from '@server/platform/http/handlers';
+import { clearOldKeys } from '@server/platform/http/idempotency';
+import { Refusal } from '@server/platform/http/refusal';
+import { loadManageCounts } from './manage-counts';
+import { describeApi } from './openapi';
+
+let apiDescription: ReturnType<typeof describeApi> | undefined;
+
+export const systemFeature: Feature = {
+  routes: implement(systemRoutes, {
+    'GET /health': async ({ db }) => {
+      await db.execute('select 1').catch(() => {
+        throw new Refusal(503, 'unavailable', 'The database is not answering');
+      });
+      return { status: 'ok' as const };
+    },
+    'GET /college': async ({ college }) => ({ name: college.name, timeZone: college.timeZone }),
+    'GET /openapi.json': async () => (apiDescription ??= describeApi()),
+    'GET /manage/counts': call => loadManageCounts(call, call.runtime.features),
+  }),
+  jobs: [clearOldKeys],
+};

@@ -1,0 +1,66 @@
+// Makes a repeated POST act once. The key is saved last in the command's transaction: a repeat is
+// refused there, or sooner by the state that the first one left, and either way it rolls back.
+
+import { and, eq, lt } from 'drizzle-orm';
+import { DAY, HOUR } from '@domain/rules/college-time';
+import { arg, prepared } from '../database/prepared';
+import type { Job } from '../jobs';
+import { transact, type Runtime } from '../runtime';
+import type { Actor, Tx } from '../scope';
+import { idempotencyKeys as keys } from '../tables';
+import { conflict, invalid, Refusal } from './refusal';
+
+const LONGEST_KEY = 255;
+const KEPT_FOR = 7 * DAY;
+
+const saveKey = prepared(db =>
+  db
+    .insert(keys)
+    .values({
+      userId: arg('userId'),
+      key: arg('key'),
+      path: arg('path'),
+      recordId: arg('recordId'),
+      createdAt: arg('now'),
+    })
+    .onConflictDoNothing()
+);
+
+const selectKey = prepared(db =>
+  db
+    .select({ path: keys.path, recordId: keys.recordId })
+    .from(keys)
+    .where(and(eq(keys.userId, arg('userId')), eq(keys.key, arg('key'))))
+);
+
+export async function writeOnce(
+  runtime: Runtime,
+  member: Actor,
+  { key, path }: { key: string; path: string },
+  command: (tx: Tx) => Promise<string | void>
+) {
+  if (key.length > LONGEST_KEY) {
+    throw invalid('Idempotency-Key', `Use a key of at most ${LONGEST_KEY} characters`);
+  }
+  const userId = member.id;
+  try {
+    return await transact(runtime, member, async tx => {
+      const recordId = await command(tx);
+      const saved = await saveKey(tx.db, { userId, key, path, recordId, now: tx.now });
+      if (!saved.rowCount) throw conflict('key_reused', 'That key was used for another request');
+      return recordId;
+    });
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    const [first] = await selectKey(runtime.database.db, { userId, key });
+    if (first?.path !== path) throw error;
+    return first.recordId ?? undefined;
+  }
+}
+
+export const clearOldKeys: Job = {
+  name: 'clear old idempotency keys',
+  everyMs: HOUR,
+  run: ({ database, clock }) =>
+    database.db.delete(keys).where(lt(keys.createdAt, new Date(+clock() - KEPT_FOR))),
+};

@@ -1,0 +1,65 @@
+// Sends pushes through the college's own gorush relay, which holds Apple's and Google's credentials.
+
+import { z } from 'zod';
+import type { PushDevice } from '@domain/contract/notifications';
+import type { NotifyCategory } from '@domain/rules/notifications';
+
+export interface PushMessage extends PushDevice {
+  channel: NotifyCategory | 'safety';
+  title: string;
+  body: string;
+  link: string;
+}
+
+export interface PushSender {
+  /** Rejects when the messages should be tried again. */
+  send(messages: PushMessage[]): Promise<{ deadTokens: string[] }>;
+}
+
+const RELAY_BATCH = 100;
+const RELAY_TIMEOUT_MS = 15_000;
+// BadDeviceToken is left out: it may mean only that the relay uses the wrong Apple environment.
+const deadTokenError = /Unregistered|Requested entity was not found/;
+
+const relayAnswer = z.object({
+  logs: z.array(z.object({ token: z.string(), error: z.string().default('') })).nullish(),
+});
+
+/** The shapes that expo-notifications reads on each platform. */
+function toRelayNotification(push: PushMessage, iosBundleId: string) {
+  const tokens = [push.token];
+  const words = { title: push.title, message: push.body };
+  const body = { link: push.link };
+  if (push.platform === 'ios') {
+    return { tokens, platform: 1, topic: iosBundleId, sound: 'default', ...words, data: { body } };
+  }
+  const data = { ...words, channelId: push.channel, body: JSON.stringify(body) };
+  return { tokens, platform: 2, priority: 'high', data };
+}
+
+export function relaySender(relayUrl: string, iosBundleId: string): PushSender {
+  async function post(messages: PushMessage[]) {
+    const notifications = messages.map(message => toRelayNotification(message, iosBundleId));
+    const response = await fetch(`${relayUrl.replace(/\/$/, '')}/api/push`, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      body: JSON.stringify({ notifications }),
+      redirect: 'error',
+      signal: AbortSignal.timeout(RELAY_TIMEOUT_MS),
+    });
+    if (!response.ok) throw new Error(`The push relay answered ${response.status}`);
+    return relayAnswer.parse(await response.json()).logs ?? [];
+  }
+
+  return {
+    async send(messages) {
+      const deadTokens: string[] = [];
+      for (let start = 0; start < messages.length; start += RELAY_BATCH) {
+        for (const { token, error } of await post(messages.slice(start, start + RELAY_BATCH))) {
+          if (deadTokenError.test(error)) deadTokens.push(token);
+        }
+      }
+      return { deadTokens };
+    },
+  };
+}
