@@ -1,0 +1,27 @@
+// Bundles the server into dist/server, with its migrations and a list of its own dependencies.
+
+import { cpSync, rmSync, writeFileSync } from 'node:fs';
+import { buildSync } from 'esbuild';
+import { dependencies, engines, name, version } from '../server/package.json';
+import { assertNoStandIns } from './release-check';
+
+const outdir = 'dist/server';
+
+rmSync(outdir, { recursive: true, force: true });
+buildSync({
+  entryPoints: ['server/main.ts'],
+  outdir,
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  external: Object.keys(dependencies),
+  sourcemap: true,
+  logLevel: 'warning',
+});
+cpSync('server/migrations', `${outdir}/migrations`, { recursive: true });
+writeFileSync(
+  `${outdir}/package.json`,
+  JSON.stringify({ name, version, private: true, type: 'module', engines, dependencies }, null, 2)
+);
+assertNoStandIns(outdir);

@@ -1,0 +1,5 @@
+import { NewsEditor } from '@/components/news/NewsEditor';
+
+export default function NewNewsScreen() {
+  return <NewsEditor />;
+}

@@ -1,0 +1,68 @@
+// One choice among a few, as a row of pills.
+
+import { ScrollView, View } from 'react-native';
+import { radius, size, space, themedStyles } from '@/theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Choice<Value extends string = string> {
+  value: Value;
+  label: string;
+}
+
+interface Props<Value extends string> {
+  /** Names the group for screen readers. */
+  label: string;
+  choices: readonly Choice<Value>[];
+  value: Value;
+  onChange: (value: Value) => unknown;
+}
+
+export function Chips<Value extends string>({ label, choices, value, onChange }: Props<Value>) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
+      <View role="radiogroup" aria-label={label} style={styles.group}>
+        {choices.map(choice => {
+          const chosen = choice.value === value;
+          return (
+            <Touchable
+              key={choice.value}
+              role="radio"
+              aria-checked={chosen}
+              onPress={() => onChange(choice.value)}
+              style={styles.target}
+            >
+              <View style={[styles.chip, chosen && styles.chosen]}>
+                <Text variant="label" color={chosen ? 'onBrand' : 'secondary'}>
+                  {choice.label}
+                </Text>
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  // Reaches into the gutters, so that chips scroll out at the screen's edge.
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  group: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg },
+  target: { minHeight: size.touch, justifyContent: 'center', borderRadius: radius.round },
+  chip: {
+    paddingHorizontal: 14,
+    paddingVertical: 7,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  chosen: { borderColor: colors.brand, backgroundColor: colors.brand },
+}));

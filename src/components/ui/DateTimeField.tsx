@@ -1,0 +1,29 @@
+// A form's day (`YYYY-MM-DD`) or wall-clock time (`HH:mm`). `instantOf` joins the two.
+
+import { useController, type FieldValues } from 'react-hook-form';
+import { DateTimeInput } from './DateTimeInput';
+import { Field, type FieldProps } from './Field';
+
+export function DateTimeField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  mode,
+}: FieldProps<Values, string> & { mode: 'date' | 'time' }) {
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  return (
+    <Field label={label} hint={hint} error={error?.message}>
+      <DateTimeInput
+        mode={mode}
+        label={label}
+        value={value}
+        invalid={Boolean(error)}
+        onChange={onChange}
+      />
+    </Field>
+  );
+}

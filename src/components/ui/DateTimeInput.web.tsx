@@ -1,0 +1,33 @@
+// The browser's own date or time input.
+
+import { useColorScheme, View } from 'react-native';
+import { fonts, usePalette } from '@/theme';
+import type { DateTimeInputProps } from './DateTimeInput';
+import { useFieldStyles } from './Field';
+
+export function DateTimeInput({ mode, label, value, invalid, onChange }: DateTimeInputProps) {
+  const field = useFieldStyles();
+  const look = { color: usePalette().text, colorScheme: useColorScheme() };
+  return (
+    <View style={[field.box, invalid && field.invalid]}>
+      <input
+        type={mode}
+        aria-label={label}
+        aria-invalid={invalid}
+        value={value}
+        onChange={event => onChange(event.target.value)}
+        style={{ ...bare, ...look }}
+      />
+    </View>
+  );
+}
+
+const bare = {
+  flex: 1,
+  width: '100%',
+  padding: 0,
+  border: 0,
+  background: 'none',
+  fontFamily: fonts.regular,
+  fontSize: 16,
+};

@@ -1,0 +1,11 @@
+// Goes back, or to the area's first screen when this one was opened by a link.
+
+import { router } from 'expo-router';
+import { createContext, use } from 'react';
+
+export const InManage = createContext(false);
+
+export function useGoBack(fallback?: string) {
+  const home = use(InManage) ? '/manage' : '/';
+  return () => (router.canGoBack() ? router.back() : router.replace(fallback ?? home));
+}

@@ -1,0 +1,17 @@
+// The production entry: hands the app the real sign-in, push gateway and socket.
+
+import '@expo/metro-runtime';
+import { App } from 'expo-router/build/qualified-entry';
+import { renderRootComponent } from 'expo-router/build/renderRootComponent';
+import { CollegeSignIn } from '@/components/entry/CollegeSignIn';
+import { PartsContext, type AppParts } from '@/lib/parts';
+import { pushGateway } from '@/services/push.service';
+import { connectSocket } from '@/services/socket.service';
+
+const parts: AppParts = { SignInControl: CollegeSignIn, pushGateway, connectLive: connectSocket };
+
+renderRootComponent(() => (
+  <PartsContext value={parts}>
+    <App />
+  </PartsContext>
+));

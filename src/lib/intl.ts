@@ -1,0 +1,3 @@
+// Browsers have all of Intl. Phones load intl.native.ts in place of this file.
+
+export {};
