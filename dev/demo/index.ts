@@ -1,0 +1,18 @@
+// Fills the demo college through the API, so that everything in it follows the rules.
+
+import { startDevServer } from '../server/dev-server';
+import { seedCommunity } from './community';
+import { createStage } from './stage';
+
+const seeds = [seedCommunity];
+
+export async function seedDemoCollege(databaseUrl: string) {
+  let now = new Date();
+  const server = await startDevServer(databaseUrl, { clock: () => now });
+  const stage = await createStage(server, instant => (now = instant));
+  for (const seed of seeds) {
+    stage.rewind({ days: 30 });
+    await seed(stage);
+  }
+  await server.stop();
+}

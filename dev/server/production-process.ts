@@ -1,0 +1,43 @@
+// Runs the built production server as a process of its own, for the browser tests and benchmarks.
+
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import type { ProviderSettings } from '@server/features/sign-in/provider';
+import { devCollege } from '../college';
+
+export const productionEnv = (databaseUrl: string, login: ProviderSettings) => ({
+  DATABASE_URL: databaseUrl,
+  PORT: new URL(login.publicUrl).port,
+  PUBLIC_URL: login.publicUrl,
+  TLS_PROXY: '127.0.0.1',
+  COLLEGE_NAME: devCollege.name,
+  COLLEGE_DOMAINS: devCollege.domains.join(),
+  COLLEGE_TIME_ZONE: devCollege.timeZone,
+  OIDC_ISSUER: login.issuer,
+  OIDC_CLIENT_ID: login.clientId,
+  OIDC_CLIENT_SECRET: login.clientSecret,
+});
+
+/** Resolves once the script prints a line of JSON with its `port`. */
+export async function startProcess(env: Record<string, string>, script = 'dist/server/main.js') {
+  const child = spawn(process.execPath, [script], {
+    env: { ...process.env, TZ: 'UTC', ...env },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+  const logLines: string[] = [];
+  const port = await new Promise<number>((resolve, reject) => {
+    void exited.then(() => reject(new Error(`${script} stopped before it listened`)));
+    createInterface(child.stdout).on('line', line => {
+      logLines.push(line);
+      if (line.includes('"port"')) resolve(JSON.parse(line).port);
+    });
+  });
+
+  async function stop(signal: NodeJS.Signals = 'SIGTERM') {
+    child.kill(signal);
+    await exited;
+  }
+  return { origin: `http://127.0.0.1:${port}`, pid: child.pid, logLines, stop };
+}
