@@ -2,9 +2,13 @@
 
 import { startDevServer } from '../server/dev-server';
 import { seedCommunity } from './community';
+import { seedSchedule } from './schedule';
+import { seedServices } from './services';
+import { seedResources } from './resources';
+import { seedSafety } from './safety';
 import { createStage } from './stage';
 
-const seeds = [seedCommunity];
+const seeds = [seedCommunity, seedSchedule, seedServices, seedResources, seedSafety];
 
 export async function seedDemoCollege(databaseUrl: string) {
   let now = new Date();

@@ -12,6 +12,10 @@ import { notEnrolled } from '@domain/rules/sign-in';
 import { accountsInMemory } from './accounts';
 import { communityInMemory } from './community';
 import { MemoryRefusal, type MemoryHandlers } from './handlers';
+import { scheduleInMemory } from './schedule';
+import { servicesInMemory } from './services';
+import { resourcesInMemory } from './resources';
+import { safetyInMemory } from './safety';
 
 const routes = Object.entries<RouteSpec>(contract)
   .sort(([a], [b]) => a.split(':').length - b.split(':').length)
@@ -38,6 +42,10 @@ export function createMemoryServer() {
   const features = {
     accounts,
     community: communityInMemory(),
+    schedule: scheduleInMemory(members),
+    services: servicesInMemory(members),
+    resources: resourcesInMemory(members),
+    safety: safetyInMemory(members),
   };
   const handlers: MemoryHandlers = Object.assign(
     {},

@@ -8,6 +8,16 @@ import { forumRoutes } from './forums';
 import { newsRoutes } from './news';
 import { notificationRoutes } from './notifications';
 import { peopleRoutes } from './people';
+import { eventRoutes } from './events';
+import { counsellingRoutes } from './counselling';
+import { placeRoutes } from './places';
+import { requestRoutes } from './requests';
+import { caseRoutes } from './cases';
+import { expenseRoutes } from './expenses';
+import { directoryRoutes } from './directory';
+import { documentRoutes } from './documents';
+import { dutyRoutes } from './duty';
+import { rollCallRoutes } from './roll-calls';
 import type { ParamNames } from './route';
 import { systemRoutes } from './system';
 
@@ -21,6 +31,16 @@ export const contract = {
   ...feedRoutes,
   ...newsRoutes,
   ...forumRoutes,
+  ...eventRoutes,
+  ...counsellingRoutes,
+  ...placeRoutes,
+  ...requestRoutes,
+  ...caseRoutes,
+  ...expenseRoutes,
+  ...directoryRoutes,
+  ...documentRoutes,
+  ...dutyRoutes,
+  ...rollCallRoutes,
 };
 
 export type Contract = typeof contract;

@@ -6,6 +6,20 @@ export type LiveEvent =
   | 'thread:updated'
   | 'forums:updated'
   | 'reports:updated'
-  | 'inbox:updated';
+  | 'inbox:updated'
+  | 'signup:promoted'
+  | 'events:updated'
+  | 'slots:updated'
+  | 'appointments:updated'
+  | 'places:updated'
+  | 'requests:updated'
+  | 'case:message'
+  | 'cases:updated'
+  | 'expenses:updated'
+  | 'documents:updated'
+  | 'people:updated'
+  | 'duty:updated'
+  | 'roll-call:updated'
+  | 'roll-call:answered';
 
 export type LiveIds = Record<string, string>;

@@ -8,6 +8,16 @@ import { forumsFeature } from './forums';
 import { newsFeature } from './news';
 import { notificationsFeature } from './notifications';
 import { peopleFeature } from './people';
+import { eventsFeature } from './events';
+import { counsellingFeature } from './counselling';
+import { placesFeature } from './places';
+import { requestsFeature } from './requests';
+import { casesFeature } from './cases';
+import { expensesFeature } from './expenses';
+import { directoryFeature } from './directory';
+import { documentsFeature } from './documents';
+import { dutyFeature } from './duty';
+import { rollCallsFeature } from './roll-calls';
 import { systemFeature } from './system';
 
 export const features: Feature[] = [
@@ -18,5 +28,15 @@ export const features: Feature[] = [
   filesFeature,
   accountsFeature,
   peopleFeature,
+  eventsFeature,
+  counsellingFeature,
+  placesFeature,
+  requestsFeature,
+  casesFeature,
+  expensesFeature,
+  directoryFeature,
+  documentsFeature,
+  dutyFeature,
+  rollCallsFeature,
   systemFeature,
 ];

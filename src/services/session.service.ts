@@ -2,8 +2,10 @@
 
 import type { Session } from '@domain/contract/accounts';
 import { Refused } from '@/lib/failure';
+import { useDrafts } from '@/store/drafts.store';
 import { eraseOtherMembers, setStorageOwner } from '@/store/member-storage';
 import { useOfflineAnswers } from '@/store/offline.store';
+import { useSavedDocuments } from '@/store/saved-documents.store';
 import { useAccount, useSession } from '@/store/session.store';
 import { callRoute } from './api.service';
 import { bearer, whenTokenRefused } from './http.service';
@@ -15,7 +17,7 @@ const TOKEN = 'verandah.token';
 /** A token that was signed out of here before the server could be told. */
 const UNREVOKED_TOKEN = 'verandah.unrevoked';
 
-const memberStores = [useAccount, useOfflineAnswers];
+const memberStores = [useAccount, useOfflineAnswers, useDrafts, useSavedDocuments];
 
 async function loadMemberStores(token: string) {
   setStorageOwner(token.split('.')[0] ?? null);

@@ -1,0 +1,3 @@
+import { createMemberStore } from './member-storage';
+
+export const useDrafts = createMemberStore('drafts', {});
