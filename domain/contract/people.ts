@@ -3,7 +3,7 @@
 import { z } from 'zod';
 import { limits } from '../rules/limits';
 import { roles } from '../rules/roles';
-import { optionalText, person, text } from './fields';
+import { flag, optionalText, person, text } from './fields';
 import type { RouteTable } from './route';
 
 const user = person.extend({
@@ -13,6 +13,9 @@ const user = person.extend({
   department: z.string().nullable(),
   directoryVisible: z.boolean(),
   active: z.boolean(),
+  retired: z.boolean(),
+  hasSignedIn: z.boolean(),
+  can: z.object({ edit: z.boolean(), changeEmail: z.boolean() }),
 });
 export type User = z.infer<typeof user>;
 
@@ -27,6 +30,9 @@ export const enrolment = z.object({
 });
 export type Enrolment = z.infer<typeof enrolment>;
 
+const userChange = enrolment.extend({ active: flag, directoryVisible: flag }).partial();
+export type UserChange = z.infer<typeof userChange>;
+
 export const peopleRoutes = {
   'POST /users': {
     summary: 'Enrols a member',
@@ -34,5 +40,17 @@ export const peopleRoutes = {
     body: enrolment,
     response: user,
     status: 201,
+  },
+  'GET /users/:id': { summary: 'One member', access: 'admin', response: user },
+  'PATCH /users/:id': {
+    summary: 'Edits, deactivates or restores a member, or changes their role',
+    access: 'admin',
+    body: userChange,
+    response: user,
+  },
+  'POST /users/:id/retire': {
+    summary: 'Closes an account for good, so that its address can be enrolled anew',
+    access: 'admin',
+    response: user,
   },
 } satisfies RouteTable;

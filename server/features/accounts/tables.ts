@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import {
   boolean,
   check,
@@ -46,6 +46,9 @@ export const users = pgTable(
     check('users_retired_inactive', sql`${table.retiredAt} is null or not ${table.active}`),
   ]
 );
+
+export const accountColumns = getTableColumns(users);
+export type Account = Pick<typeof users.$inferSelect, keyof typeof accountColumns>;
 
 /** A column that names a member. Members are deactivated, never deleted. */
 export const memberId = () => uuid().references(() => users.id);
