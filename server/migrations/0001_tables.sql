@@ -3,6 +3,7 @@ CREATE TYPE "public"."file_variant" AS ENUM('full', 'thumb');--> statement-break
 CREATE TYPE "public"."news_status" AS ENUM('draft', 'published');--> statement-breakpoint
 CREATE TYPE "public"."notify_category" AS ENUM('announcements', 'events', 'cases', 'expenses', 'forum_replies');--> statement-breakpoint
 CREATE TYPE "public"."push_platform" AS ENUM('ios', 'android');--> statement-breakpoint
+CREATE TYPE "public"."roll_call_answer" AS ENUM('safe', 'need_help', 'away');--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"token_digest" text NOT NULL,
@@ -40,6 +41,24 @@ CREATE TABLE "audit_entries" (
 	"record_id" uuid,
 	"summary" text NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "emergency_contacts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"phone" text NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"position" integer GENERATED ALWAYS AS IDENTITY (sequence name "emergency_contacts_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1)
+);
+--> statement-breakpoint
+CREATE TABLE "shifts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"phone" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"series_id" uuid,
+	CONSTRAINT "shifts_span" CHECK ("shifts"."ends_at" > "shifts"."starts_at")
 );
 --> statement-breakpoint
 CREATE TABLE "attachments" (
@@ -158,6 +177,28 @@ CREATE TABLE "push_tokens" (
 	"session_id" uuid NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "roll_call_entries" (
+	"roll_call_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"room" text,
+	"position" integer NOT NULL,
+	"answer" "roll_call_answer",
+	"note" text DEFAULT '' NOT NULL,
+	"answered_at" timestamp (3) with time zone,
+	"marked_by_id" uuid,
+	"board_position" integer GENERATED ALWAYS AS ("position" + case when answer = 'need_help' then 0 when answer is null then 1000000 else 2000000 end) STORED NOT NULL,
+	CONSTRAINT "roll_call_entries_roll_call_id_user_id_pk" PRIMARY KEY("roll_call_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "roll_calls" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"message" text NOT NULL,
+	"started_by_id" uuid NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"reminded_at" timestamp (3) with time zone,
+	"ended_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "login_attempts" (
 	"state" text PRIMARY KEY NOT NULL,
 	"nonce" text NOT NULL,
@@ -192,6 +233,7 @@ CREATE TABLE "socket_io_attachments" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_chunks" ADD CONSTRAINT "file_chunks_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -209,9 +251,14 @@ ALTER TABLE "news" ADD CONSTRAINT "news_author_id_users_id_fk" FOREIGN KEY ("aut
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_call_entries" ADD CONSTRAINT "roll_call_entries_roll_call_id_roll_calls_id_fk" FOREIGN KEY ("roll_call_id") REFERENCES "public"."roll_calls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_call_entries" ADD CONSTRAINT "roll_call_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_call_entries" ADD CONSTRAINT "roll_call_entries_marked_by_id_users_id_fk" FOREIGN KEY ("marked_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roll_calls" ADD CONSTRAINT "roll_calls_started_by_id_users_id_fk" FOREIGN KEY ("started_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_email" ON "users" USING btree ("email") WHERE "users"."retired_at" is null;--> statement-breakpoint
 CREATE INDEX "audit_entries_order" ON "audit_entries" USING btree ("at","id");--> statement-breakpoint
+CREATE INDEX "shifts_by_end" ON "shifts" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "attachments_file" ON "attachments" USING btree ("file_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "forums_name" ON "forums" USING btree (lower("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "posts_order" ON "posts" USING btree ("thread_id","position");--> statement-breakpoint
@@ -227,4 +274,6 @@ CREATE INDEX "notifications_outbox" ON "notifications" USING btree ("push_due_at
 CREATE INDEX "notifications_source" ON "notifications" USING btree ("source_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_user" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_session" ON "push_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "roll_call_entries_board" ON "roll_call_entries" USING btree ("roll_call_id","board_position");--> statement-breakpoint
+CREATE UNIQUE INDEX "roll_calls_one_running" ON "roll_calls" USING btree ((true)) WHERE "roll_calls"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "idempotency_keys_age" ON "idempotency_keys" USING btree ("created_at");

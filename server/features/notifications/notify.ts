@@ -1,12 +1,13 @@
 // How features tell members things, in the transaction of the cause.
 
-import { and, eq, exists, inArray, sql } from 'drizzle-orm';
+import { and, inArray, sql } from 'drizzle-orm';
 import type { NotifyCategory } from '@domain/rules/notifications';
 import { arg, prepared } from '@server/platform/database/prepared';
 import type { Audience, SystemTx } from '@server/platform/scope';
 import { users } from '../accounts/tables';
+import { hasDevice } from './devices';
 import { sendPushes } from './outbox';
-import { notifications, pushTokens } from './tables';
+import { notifications } from './tables';
 
 interface Notice {
   category: NotifyCategory;
@@ -22,7 +23,6 @@ interface Notice {
 
 const insertNotifications = prepared(db => {
   const wanted = sql`coalesce((${users.notifyPrefs} ->> ${arg('category')}::text)::boolean, true)`;
-  const hasDevice = exists(db.select().from(pushTokens).where(eq(pushTokens.userId, users.id)));
   const recipients = and(
     users.active,
     sql`${users.id} = any(${arg('userIds')})`,
@@ -35,7 +35,8 @@ const insertNotifications = prepared(db => {
       sql`select gen_random_uuid(), ${users.id}, ${arg('category')}::notify_category,
         ${arg('title')}, ${arg('body')}, ${arg('link')}, ${arg('isSafety')}::boolean,
         ${arg('sourceId')}::uuid, ${arg('now')}::timestamptz, null,
-        case when (${arg('isSafety')} or ${wanted}) and ${hasDevice} then ${arg('now')}::timestamptz end
+        case when (${arg('isSafety')} or ${wanted}) and ${hasDevice(db, users.id)}
+          then ${arg('now')}::timestamptz end
       from ${users} where ${recipients}`
     )
     .returning({

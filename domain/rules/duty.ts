@@ -1,0 +1,17 @@
+// Duty shifts and the numbers that members dial.
+
+import { clockIn, dayIn, instantIn, shiftDay, type Instant } from './college-time';
+
+export const emergencyNumber = '000';
+
+export const dialable = (phone: string) => phone.replace('(0)', '').replace(/[^\d+]/g, '');
+
+export const isPhoneNumber = (phone: string) =>
+  /^\+?[\d\s().-]+$/.test(phone) && /^\+?\d{3,15}$/.test(dialable(phone));
+
+export const isOnAt = (shift: { startsAt: Instant; endsAt: Instant }, now: number) =>
+  +new Date(shift.startsAt) <= now && now < +new Date(shift.endsAt);
+
+/** The same wall-clock time some weeks on, or null when daylight saving skips it. */
+export const weeksLater = (zone: string, instant: Instant, weeks: number) =>
+  instantIn(zone, shiftDay(dayIn(zone, instant), 7 * weeks), clockIn(zone, instant));
