@@ -1,0 +1,82 @@
+// Booking a slot.
+
+import { and, eq, gt } from 'drizzle-orm';
+import type { Booking } from '@domain/contract/counselling';
+import {
+  bookingLimitReached,
+  MOST_FUTURE_BOOKINGS,
+  slotJustTaken,
+} from '@domain/rules/counselling';
+import { arg, only, prepared } from '@server/platform/database/prepared';
+import { conflict, found } from '@server/platform/http/refusal';
+import type { Tx } from '@server/platform/scope';
+import { hintParties, tell } from './notices';
+import { isBooked, isOpen } from './queries';
+import { lockCaller } from './slots';
+import { appointments, slots } from './tables';
+
+const selectFutureBookings = prepared(db =>
+  db
+    .select()
+    .from(appointments)
+    .where(
+      and(eq(appointments.userId, arg('userId')), isBooked, gt(appointments.startsAt, arg('now')))
+    )
+);
+
+const takeSlot = prepared(db =>
+  db
+    .update(slots)
+    .set({ state: 'booked' })
+    .where(and(eq(slots.id, arg('slotId')), isOpen))
+    .returning()
+);
+
+const selectSlot = prepared(db =>
+  db
+    .select({ id: slots.id })
+    .from(slots)
+    .where(eq(slots.id, arg('slotId')))
+);
+
+const insertAppointment = prepared(db =>
+  db
+    .insert(appointments)
+    .values({
+      slotId: arg('id'),
+      userId: arg('userId'),
+      counsellorId: arg('counsellorId'),
+      startsAt: arg('startsAt'),
+      endsAt: arg('endsAt'),
+      note: arg('note'),
+    })
+    .returning()
+);
+
+export async function book(tx: Tx, { slotId, note }: Booking) {
+  const { db, now } = tx;
+  const userId = tx.member.id;
+  await lockCaller(tx);
+  const held = await selectFutureBookings(db, { userId, now });
+  const repeated = held.find(appointment => appointment.slotId === slotId);
+  if (repeated) return repeated.id;
+
+  // A refusal below gives the slot back.
+  const [slot] = await takeSlot(db, { slotId });
+  if (!slot) {
+    found(await selectSlot(db, { slotId }), 'slot');
+    throw conflict('slot_taken', slotJustTaken);
+  }
+  if (slot.startsAt <= now) throw conflict('slot_passed', 'That time has passed');
+  if (slot.counsellorId === userId) throw conflict('own_slot', "You can't book your own slot");
+  if (held.length >= MOST_FUTURE_BOOKINGS) throw conflict('booking_limit', bookingLimitReached);
+  if (held.some(other => other.startsAt < slot.endsAt && slot.startsAt < other.endsAt)) {
+    throw conflict('clash', 'You already have an appointment at that time');
+  }
+
+  const appointment = only(await insertAppointment(db, { ...slot, userId, note: note || null }));
+  await tell(tx, 'counsellorId', appointment, 'New appointment');
+  hintParties(tx, appointment);
+  tx.emit('everyone', 'slots:updated');
+  return appointment.id;
+}
