@@ -9,6 +9,7 @@ export type LiveEvent =
   | 'inbox:updated'
   | 'signup:promoted'
   | 'events:updated'
+  | 'seats:updated'
   | 'slots:updated'
   | 'appointments:updated'
   | 'places:updated'
