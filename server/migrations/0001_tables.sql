@@ -1,4 +1,9 @@
 CREATE TYPE "public"."member_role" AS ENUM('resident', 'staff', 'counsellor', 'admin');--> statement-breakpoint
+CREATE TYPE "public"."appointment_state" AS ENUM('booked', 'cancelled', 'attended', 'no_show');--> statement-breakpoint
+CREATE TYPE "public"."slot_state" AS ENUM('open', 'booked', 'closed');--> statement-breakpoint
+CREATE TYPE "public"."event_kind" AS ENUM('event', 'tutorial', 'support_session');--> statement-breakpoint
+CREATE TYPE "public"."event_status" AS ENUM('scheduled', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."signup_state" AS ENUM('confirmed', 'waitlisted', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."file_variant" AS ENUM('full', 'thumb');--> statement-breakpoint
 CREATE TYPE "public"."news_status" AS ENUM('draft', 'published');--> statement-breakpoint
 CREATE TYPE "public"."notify_category" AS ENUM('announcements', 'events', 'cases', 'expenses', 'forum_replies');--> statement-breakpoint
@@ -43,6 +48,28 @@ CREATE TABLE "audit_entries" (
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "appointments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"slot_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"counsellor_id" uuid NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"note" text,
+	"state" "appointment_state" DEFAULT 'booked' NOT NULL,
+	"reminded" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "slots" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"counsellor_id" uuid NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"location" text NOT NULL,
+	"state" "slot_state" DEFAULT 'open' NOT NULL,
+	CONSTRAINT "slots_span" CHECK ("slots"."ends_at" > "slots"."starts_at")
+);
+--> statement-breakpoint
 CREATE TABLE "emergency_contacts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -59,6 +86,43 @@ CREATE TABLE "shifts" (
 	"ends_at" timestamp (3) with time zone NOT NULL,
 	"series_id" uuid,
 	CONSTRAINT "shifts_span" CHECK ("shifts"."ends_at" > "shifts"."starts_at")
+);
+--> statement-breakpoint
+CREATE TABLE "calendar_links" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"secret" uuid DEFAULT gen_random_uuid() NOT NULL,
+	CONSTRAINT "calendar_links_secret" UNIQUE("secret")
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" "event_kind" NOT NULL,
+	"title" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"all_day" boolean DEFAULT false NOT NULL,
+	"place_id" uuid,
+	"needs_signup" boolean DEFAULT true NOT NULL,
+	"capacity" integer,
+	"signed_up_count" integer DEFAULT 0 NOT NULL,
+	"waitlist_count" integer DEFAULT 0 NOT NULL,
+	"status" "event_status" DEFAULT 'scheduled' NOT NULL,
+	"series_id" uuid,
+	"revision" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "events_span" CHECK ("events"."ends_at" > "events"."starts_at"),
+	CONSTRAINT "events_capacity" CHECK ("events"."capacity" >= 1)
+);
+--> statement-breakpoint
+CREATE TABLE "signups" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"state" "signup_state" NOT NULL,
+	"turn" serial NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"attended" boolean DEFAULT false NOT NULL,
+	"reminded_of" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "attachments" (
@@ -177,6 +241,17 @@ CREATE TABLE "push_tokens" (
 	"session_id" uuid NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "places" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"category" text NOT NULL,
+	"search_name" text GENERATED ALWAYS AS (search_form(name)) STORED NOT NULL,
+	"search_words" text GENERATED ALWAYS AS (search_form(name || ' ' || category || ' ' || description)) STORED NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "roll_call_entries" (
 	"roll_call_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -233,7 +308,15 @@ CREATE TABLE "socket_io_attachments" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "appointments" ADD CONSTRAINT "appointments_slot_id_slots_id_fk" FOREIGN KEY ("slot_id") REFERENCES "public"."slots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "appointments" ADD CONSTRAINT "appointments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "appointments" ADD CONSTRAINT "appointments_counsellor_id_users_id_fk" FOREIGN KEY ("counsellor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "slots" ADD CONSTRAINT "slots_counsellor_id_users_id_fk" FOREIGN KEY ("counsellor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_links" ADD CONSTRAINT "calendar_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_place_id_places_id_fk" FOREIGN KEY ("place_id") REFERENCES "public"."places"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signups" ADD CONSTRAINT "signups_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signups" ADD CONSTRAINT "signups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_chunks" ADD CONSTRAINT "file_chunks_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -258,7 +341,17 @@ ALTER TABLE "roll_calls" ADD CONSTRAINT "roll_calls_started_by_id_users_id_fk" F
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_email" ON "users" USING btree ("email") WHERE "users"."retired_at" is null;--> statement-breakpoint
 CREATE INDEX "audit_entries_order" ON "audit_entries" USING btree ("at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "appointments_slot" ON "appointments" USING btree ("slot_id") WHERE "appointments"."state" <> 'cancelled';--> statement-breakpoint
+CREATE INDEX "appointments_member" ON "appointments" USING btree ("user_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "appointments_counsellor" ON "appointments" USING btree ("counsellor_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "appointments_booked" ON "appointments" USING btree ("counsellor_id","starts_at","id") WHERE "appointments"."state" = 'booked';--> statement-breakpoint
+CREATE INDEX "slots_open" ON "slots" USING btree ("starts_at","id") WHERE "slots"."state" = 'open';--> statement-breakpoint
 CREATE INDEX "shifts_by_end" ON "shifts" USING btree ("ends_at");--> statement-breakpoint
+CREATE INDEX "events_order" ON "events" USING btree ("starts_at","id","ends_at");--> statement-breakpoint
+CREATE INDEX "events_length" ON "events" USING btree (("ends_at" - "starts_at"));--> statement-breakpoint
+CREATE INDEX "events_series" ON "events" USING btree ("series_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "signups_member" ON "signups" USING btree ("user_id","event_id");--> statement-breakpoint
+CREATE INDEX "signups_order" ON "signups" USING btree ("event_id","turn");--> statement-breakpoint
 CREATE INDEX "attachments_file" ON "attachments" USING btree ("file_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "forums_name" ON "forums" USING btree (lower("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "posts_order" ON "posts" USING btree ("thread_id","position");--> statement-breakpoint
