@@ -9,14 +9,13 @@ const outdir = 'dist/server';
 
 rmSync(outdir, { recursive: true, force: true });
 buildSync({
-  entryPoints: ['server/main.ts'],
+  entryPoints: ['server/main.ts', 'server/admin.ts'],
   outdir,
   bundle: true,
   platform: 'node',
   format: 'esm',
   target: 'node20',
   external: Object.keys(dependencies),
-  sourcemap: true,
   logLevel: 'warning',
 });
 cpSync('server/migrations', `${outdir}/migrations`, { recursive: true });

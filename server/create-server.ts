@@ -11,6 +11,7 @@ import { createAuthenticator } from './features/accounts/sessions';
 import type { Database } from './platform/database/connection';
 import type { Feature } from './platform/feature';
 import { answerErrors, bindRoutes } from './platform/http/binder';
+import { drainConnections } from './platform/http/drain';
 import { createGate } from './platform/http/gate';
 import { webApp } from './platform/http/web-app';
 import { startJobs } from './platform/jobs';
@@ -62,6 +63,8 @@ export async function createServer(parts: ServerParts) {
   app.use(answerErrors(log));
 
   const server = parts.tls ? createHttpsServer(parts.tls, app) : createHttpServer(app);
+  // Longer than proxies keep theirs, so that none sends a request down a closing connection.
+  server.keepAliveTimeout = 125_000;
   realtime.attach(server);
   await once(server.listen({ port: parts.port, host: parts.host, backlog: 2048 }), 'listening');
 
@@ -71,6 +74,7 @@ export async function createServer(parts: ServerParts) {
     port: (server.address() as AddressInfo).port,
     /** Finishes the requests and jobs in flight. */
     async stop() {
+      drainConnections(server);
       await realtime.close();
       await jobs.stop();
       await database.close();

@@ -1,35 +1,24 @@
 // The production entry: reads the settings and hands the real parts to the server.
 
-import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createServer } from './create-server';
 import { collegeSignIn } from './features/sign-in';
-import { openDatabase } from './platform/database/connection';
-import { describeUnreachable } from './platform/database/faults';
+import { openMigrated } from './open-migrated';
+import { tlsOnly } from './platform/http/tls-only';
 import { createLog } from './platform/log';
 import { onShutdown, runProgram } from './platform/program';
 import { relaySender } from './platform/push';
-import { productionSettings, readSettings } from './settings';
+import { collegeFrom, productionSettings, readSettings } from './settings';
 
 runProgram(async () => {
   const settings = readSettings(productionSettings, process.env);
-  const { TLS_CERT_FILE: certFile, TLS_KEY_FILE: keyFile, PUSH_RELAY_URL: relayUrl } = settings;
-  const tls =
-    certFile && keyFile ? { cert: readFileSync(certFile), key: readFileSync(keyFile) } : undefined;
-
+  const { TLS_CERT_FILE: cert, TLS_KEY_FILE: key, PUSH_RELAY_URL: relayUrl } = settings;
+  const tls = cert && key && { cert, key };
   const log = createLog(settings.LOG_LEVEL);
-  const database = openDatabase(settings.DATABASE_URL, log);
-  await database.applyMigrations(join(import.meta.dirname, 'migrations')).catch(error => {
-    throw new Error(describeUnreachable(settings.DATABASE_URL, error));
-  });
 
   const server = await createServer({
-    college: {
-      name: settings.COLLEGE_NAME,
-      domains: settings.COLLEGE_DOMAINS,
-      timeZone: settings.COLLEGE_TIME_ZONE,
-    },
-    database,
+    college: collegeFrom(settings),
+    database: await openMigrated(settings.DATABASE_URL, log),
     signIn: collegeSignIn({
       publicUrl: settings.PUBLIC_URL,
       issuer: settings.OIDC_ISSUER,
@@ -45,8 +34,10 @@ runProgram(async () => {
     rateLimitPerMinute: settings.RATE_LIMIT_PER_MINUTE,
     tls,
     trustedProxies: settings.TLS_PROXY,
+    middleware: tls ? [] : [tlsOnly(settings.PUBLIC_URL)],
     webFolder: join(import.meta.dirname, '../web'),
   });
   onShutdown(server.stop);
-  log.info({ port: server.port }, 'Verandah is listening');
+  // Said at any log level: whatever starts the server may be waiting for it.
+  createLog('info').info({ port: server.port }, 'Verandah is listening');
 });

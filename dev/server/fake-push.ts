@@ -5,6 +5,6 @@ import type { PushMessage, PushSender } from '@server/platform/push';
 export const fakePushSender = (report: (push: PushMessage) => void): PushSender => ({
   async send(messages) {
     messages.forEach(message => report(message));
-    return { deadTokens: [] };
+    return [];
   },
 });

@@ -23,6 +23,12 @@ const device = z.object({
 });
 export type PushDevice = z.infer<typeof device>;
 
+const pushHealth = z.object({
+  isSetUp: z.boolean(),
+  outages: z.array(z.object({ platform: device.shape.platform, since: instant })),
+});
+export type PushHealth = z.infer<typeof pushHealth>;
+
 export const notificationRoutes = {
   'GET /notifications': {
     summary: 'My inbox, newest first',
@@ -45,5 +51,10 @@ export const notificationRoutes = {
     summary: 'Stops pushes to a device',
     access: 'member',
     body: device.pick({ token: true }),
+  },
+  'GET /manage/push': {
+    summary: 'Whether pushes are set up and getting through',
+    access: 'admin',
+    response: pushHealth,
   },
 } satisfies RouteTable;

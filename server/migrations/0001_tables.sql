@@ -234,6 +234,11 @@ CREATE TABLE "notifications" (
 	"push_due_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "push_outages" (
+	"platform" "push_platform" PRIMARY KEY NOT NULL,
+	"since" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "push_tokens" (
 	"token" text PRIMARY KEY NOT NULL,
 	"platform" "push_platform" NOT NULL,

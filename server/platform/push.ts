@@ -11,9 +11,16 @@ export interface PushMessage extends PushDevice {
   link: string;
 }
 
+interface PushFailure {
+  token: string;
+  error: string;
+  /** The app has left that device. */
+  isDead: boolean;
+}
+
 export interface PushSender {
   /** Rejects when the messages should be tried again. */
-  send(messages: PushMessage[]): Promise<{ deadTokens: string[] }>;
+  send(messages: PushMessage[]): Promise<PushFailure[]>;
 }
 
 const RELAY_BATCH = 100;
@@ -53,13 +60,13 @@ export function relaySender(relayUrl: string, iosBundleId: string): PushSender {
 
   return {
     async send(messages) {
-      const deadTokens: string[] = [];
+      const failures: PushFailure[] = [];
       for (let start = 0; start < messages.length; start += RELAY_BATCH) {
         for (const { token, error } of await post(messages.slice(start, start + RELAY_BATCH))) {
-          if (deadTokenError.test(error)) deadTokens.push(token);
+          failures.push({ token, error, isDead: deadTokenError.test(error) });
         }
       }
-      return { deadTokens };
+      return failures;
     },
   };
 }

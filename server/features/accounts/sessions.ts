@@ -86,6 +86,8 @@ export const endSession = (tx: SystemTx, id: string) => endSessions(tx, eq(sessi
 export const endSessionsOf = (tx: SystemTx, userId: string) =>
   endSessions(tx, eq(sessions.userId, userId));
 
+export const endEverySession = (tx: SystemTx) => endSessions(tx, sql`true`);
+
 export const clearExpiredSessions: Job = {
   name: 'clear expired sessions',
   everyMs: HOUR,

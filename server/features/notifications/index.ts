@@ -5,6 +5,7 @@ import type { Feature } from '@server/platform/feature';
 import { implement } from '@server/platform/http/handlers';
 import { clearOldNotifications, markRead, registerDevice, unregisterDevice } from './commands';
 import { sendPushes } from './outbox';
+import { loadPushHealth } from './push-health';
 import { countUnread, listInbox } from './queries';
 
 export const notificationsFeature: Feature = {
@@ -14,6 +15,7 @@ export const notificationsFeature: Feature = {
     'PUT /notifications/read': call => call.write(tx => markRead(tx, call.body.link)),
     'PUT /me/push-token': call => call.write(tx => registerDevice(tx, call.body)),
     'DELETE /me/push-token': call => call.write(tx => unregisterDevice(tx, call.body.token)),
+    'GET /manage/push': call => loadPushHealth(call.runtime),
   }),
   jobs: [sendPushes, clearOldNotifications],
 };

@@ -6,8 +6,9 @@ import { DAY } from '@domain/rules/college-time';
 import { excerptOf } from '@domain/rules/text';
 import type { Db } from '@server/platform/database/connection';
 import type { Job } from '@server/platform/jobs';
-import type { PushMessage, PushSender } from '@server/platform/push';
+import type { PushMessage } from '@server/platform/push';
 import type { Runtime } from '@server/platform/runtime';
+import { noteOutcome } from './push-health';
 import { notifications, pushTokens } from './tables';
 
 type Notification = typeof notifications.$inferSelect;
@@ -23,10 +24,10 @@ function wordsFor({ category, title, body, link }: Notification) {
     : { title: excerptOf(title), body: excerptOf(body), link };
 }
 
-async function deliver(db: Db, push: PushSender, due: Notification[]) {
+async function messagesFor(db: Db, due: Notification[]) {
   const userIds = due.map(notification => notification.userId);
   const devices = await db.select().from(pushTokens).where(inArray(pushTokens.userId, userIds));
-  const messages = due.flatMap(notification =>
+  return due.flatMap(notification =>
     devices
       .filter(device => device.userId === notification.userId)
       .map(({ token, platform }): PushMessage => ({
@@ -36,13 +37,33 @@ async function deliver(db: Db, push: PushSender, due: Notification[]) {
         ...wordsFor(notification),
       }))
   );
-  const { deadTokens } = await push.send(messages);
-  if (deadTokens.length) await db.delete(pushTokens).where(inArray(pushTokens.token, deadTokens));
+}
+
+/** Tells whether the relay took them. */
+async function deliver(db: Db, { push, clock, log }: Runtime, messages: PushMessage[]) {
+  if (!push || !messages.length) return true;
+  const failures = await push
+    .send(messages)
+    .catch(err => log.warn({ err }, 'Pushes failed and will be tried again'));
+  const tokensOf = (items: { token: string }[]) => items.map(({ token }) => token);
+  const dead = tokensOf(failures?.filter(({ isDead }) => isDead) ?? []);
+  if (dead.length) await db.delete(pushTokens).where(inArray(pushTokens.token, dead));
+
+  const refusal = failures?.find(({ isDead }) => !isDead);
+  if (refusal)
+    log.warn({ reason: refusal.error.replaceAll(refusal.token, '…') }, 'A push was refused');
+  await noteOutcome(
+    db,
+    clock(),
+    messages.filter(({ token }) => !dead.includes(token)),
+    tokensOf(failures ?? messages)
+  );
+  return failures !== undefined;
 }
 
 /** Tells whether to carry on with another batch. */
-async function sendBatch(db: Db, { push, clock, log }: Runtime) {
-  const now = clock();
+async function sendBatch(db: Db, runtime: Runtime) {
+  const now = runtime.clock();
   const due = await db
     .select()
     .from(notifications)
@@ -52,17 +73,12 @@ async function sendBatch(db: Db, { push, clock, log }: Runtime) {
     .for('update', { skipLocked: true });
   if (!due.length) return false;
 
-  let pushDueAt: Date | null = null;
-  try {
-    const fresh = due.filter(({ createdAt }) => +now - +createdAt < STALE_AFTER);
-    if (push) await deliver(db, push, fresh);
-  } catch (err) {
-    log.warn({ err }, 'Pushes failed and will be tried again');
-    pushDueAt = new Date(+now + RETRY_MS);
-  }
+  const fresh = due.filter(({ createdAt }) => +now - +createdAt < STALE_AFTER);
+  const taken = await deliver(db, runtime, await messagesFor(db, fresh));
+  const pushDueAt = taken ? null : new Date(+now + RETRY_MS);
   const ids = due.map(notification => notification.id);
   await db.update(notifications).set({ pushDueAt }).where(inArray(notifications.id, ids));
-  return !pushDueAt && due.length === BATCH;
+  return taken && due.length === BATCH;
 }
 
 export const sendPushes: Job = {

@@ -53,3 +53,8 @@ export const pushTokens = pgTable(
     index('push_tokens_session').on(table.sessionId),
   ]
 );
+
+export const pushOutages = pgTable('push_outages', {
+  platform: pushPlatform().primaryKey(),
+  since: instant().notNull(),
+});

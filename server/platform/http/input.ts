@@ -26,11 +26,21 @@ export function readParams({ params }: Request) {
   return params;
 }
 
+const DEEPEST_NESTING = 8;
+
+const nestsWithin = (value: unknown, depth: number): boolean =>
+  typeof value !== 'object' ||
+  !value ||
+  (depth > 0 && Object.values(value).every(inner => nestsWithin(inner, depth - 1)));
+
 export async function readBody(schema: ZodType, request: Request, response: Response) {
   await parseJson(request, response).catch((error: { status?: number }) => {
     throw error.status === 413
       ? tooLarge('That is too much to send at once')
       : invalid('body', 'The body must be a JSON object, in UTF-8');
   });
+  if (!nestsWithin(request.body, DEEPEST_NESTING)) {
+    throw invalid('body', `The body can nest at most ${DEEPEST_NESTING} deep`);
+  }
   return validate(schema, request.body ?? {});
 }

@@ -111,3 +111,25 @@ test('a push that the relay fails is sent later, once', async ({ college, reside
     expect(relay.received).toHaveLength(1);
   }
 });
+
+test('admins are told when pushes are not set up, or fail for a platform, until one gets through', async ({
+  college,
+  resident,
+  staff,
+  admin,
+}) => {
+  const health = () => admin.call('GET /manage/push');
+  college.runtime.push = null;
+  expect((await health()).isSetUp).toBe(false);
+
+  const relay = await withRelay(college);
+  await withDevice(resident);
+  relay.tokenErrors.set(`device-${resident.id}`, 'InvalidProviderToken');
+  await announce(staff);
+  await college.pushes();
+  expect(await health()).toMatchObject({ isSetUp: true, outages: [{ platform: 'ios' }] });
+  relay.tokenErrors.clear();
+  await announce(staff);
+  await college.pushes();
+  expect((await health()).outages).toEqual([]);
+});
