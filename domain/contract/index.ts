@@ -11,6 +11,7 @@ import { peopleRoutes } from './people';
 import { eventRoutes } from './events';
 import { counsellingRoutes } from './counselling';
 import { placeRoutes } from './places';
+import { queueRoutes } from './queues';
 import { requestRoutes } from './requests';
 import { caseRoutes } from './cases';
 import { expenseRoutes } from './expenses';
@@ -37,6 +38,7 @@ export const contract = {
   ...requestRoutes,
   ...caseRoutes,
   ...expenseRoutes,
+  ...queueRoutes,
   ...directoryRoutes,
   ...documentRoutes,
   ...dutyRoutes,

@@ -11,6 +11,7 @@ import { peopleFeature } from './people';
 import { eventsFeature } from './events';
 import { counsellingFeature } from './counselling';
 import { placesFeature } from './places';
+import { queuesFeature } from './queues';
 import { requestsFeature } from './requests';
 import { casesFeature } from './cases';
 import { expensesFeature } from './expenses';
@@ -34,6 +35,7 @@ export const features: Feature[] = [
   requestsFeature,
   casesFeature,
   expensesFeature,
+  queuesFeature,
   directoryFeature,
   documentsFeature,
   dutyFeature,

@@ -1,0 +1,39 @@
+// The CSV for finance.
+
+import { and } from 'drizzle-orm';
+import type { ExpenseFilter } from '@domain/contract/expenses';
+import { dayIn } from '@domain/rules/college-time';
+import { csvAnswer } from '@server/platform/http/csv';
+import type { Call } from '@server/platform/scope';
+import { matchesSearch } from '../queues/queue';
+import { details, views } from './queries';
+import { expenses } from './tables';
+
+export async function exportExpenses(
+  { db, now, college }: Call,
+  { filter, q }: { filter: ExpenseFilter; q: string }
+) {
+  const claims = await details(db)
+    .where(and(views[filter].where, matchesSearch(expenses)))
+    .orderBy(expenses.submittedAt, expenses.id)
+    .execute({ q });
+  const dayOf = (instant: Date | null) => instant && dayIn(college.timeZone, instant);
+  const columns: Record<string, (claim: (typeof claims)[number]) => string | number | null> = {
+    Date: claim => claim.date,
+    Member: claim => claim.member.name,
+    Category: claim => claim.category,
+    Description: claim => claim.description,
+    'Amount (AUD)': claim => claim.amountCents / 100,
+    Status: claim => claim.state,
+    Submitted: claim => dayOf(claim.submittedAt),
+    'Reviewed by': claim => claim.reviewer?.name ?? null,
+    'Review note': claim => claim.reviewNote,
+    Paid: claim => dayOf(claim.paidAt),
+    'Payment reference': claim => claim.paymentReference,
+    'Claim id': claim => claim.id,
+  };
+  return csvAnswer(`expenses-${filter}-${dayOf(now)}.csv`, [
+    Object.keys(columns),
+    ...claims.map(claim => Object.values(columns).map(cellOf => cellOf(claim))),
+  ]);
+}

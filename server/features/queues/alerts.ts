@@ -1,0 +1,61 @@
+// Which staff hear of new work.
+
+import { and, eq, sql } from 'drizzle-orm';
+import type { QueueAlerts } from '@domain/contract/queues';
+import { queueTopics, type QueueTopic } from '@domain/rules/queues';
+import { isStaff } from '@domain/rules/roles';
+import { arg, prepared } from '@server/platform/database/prepared';
+import type { StandingChange } from '@server/platform/feature';
+import type { Call, Scope, Tx } from '@server/platform/scope';
+import { users } from '../accounts/tables';
+import { notifications } from '../notifications/tables';
+import { onStaff } from './staff';
+import { queueAlerts } from './tables';
+
+const otherStaff = sql`${onStaff} and ${users.id} <> all(${arg('except')})`;
+
+const selectChoosers = prepared(db =>
+  db
+    .select({ id: users.id })
+    .from(queueAlerts)
+    .innerJoin(users, eq(users.id, queueAlerts.userId))
+    .where(and(eq(queueAlerts.topic, arg('topic')), otherStaff))
+);
+
+const selectAllStaff = prepared(db => db.select({ id: users.id }).from(users).where(otherStaff));
+
+const selectChosen = prepared(db =>
+  db
+    .select({ topic: queueAlerts.topic })
+    .from(queueAlerts)
+    .where(eq(queueAlerts.userId, arg('userId')))
+);
+
+/** Those who chose the topic, or else all staff. `except` are those who can't take the work on. */
+export async function watchersOf({ db }: Scope, topic: QueueTopic, ...except: string[]) {
+  const choosers = await selectChoosers(db, { topic, except });
+  return (choosers.length ? choosers : await selectAllStaff(db, { except })).map(({ id }) => id);
+}
+
+export async function loadAlerts({ db, member }: Call) {
+  const chosen = await selectChosen(db, { userId: member.id });
+  const entries = queueTopics.map(topic => [topic, chosen.some(row => row.topic === topic)]);
+  return Object.fromEntries(entries) as QueueAlerts;
+}
+
+export async function changeAlerts({ db, member }: Tx, change: Partial<QueueAlerts>) {
+  for (const topic of queueTopics.filter(name => name in change)) {
+    await (change[topic]
+      ? db.insert(queueAlerts).values({ topic, userId: member.id }).onConflictDoNothing()
+      : db
+          .delete(queueAlerts)
+          .where(and(eq(queueAlerts.topic, topic), eq(queueAlerts.userId, member.id))));
+  }
+}
+
+/** A demoted member's inbox must not go on telling of records that they can no longer see. */
+export async function forgetQueueNotices({ db }: Tx, { memberId, before, after }: StandingChange) {
+  if (!isStaff(before.role) || isStaff(after.role)) return;
+  const fromQueue = sql`${notifications.link} ~ '^/manage/(requests|cases|expenses)/'`;
+  await db.delete(notifications).where(and(eq(notifications.userId, memberId), fromQueue));
+}

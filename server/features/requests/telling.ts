@@ -1,0 +1,37 @@
+// How what happens to a request gets onto its timeline, into inboxes and onto open screens.
+
+import type { TimelineEntry } from '@domain/contract/requests';
+import { args, prepared } from '@server/platform/database/prepared';
+import type { SystemTx } from '@server/platform/scope';
+import { notify } from '../notifications/notify';
+import { requestEntries } from './tables';
+
+type Told = Record<'id' | 'userId' | 'title' | 'location', string>;
+
+const insertEntry = prepared(db =>
+  db.insert(requestEntries).values(args('requestId', 'kind', 'authorId', 'body', 'createdAt'))
+);
+
+export const addEntry = (
+  { db, member, now }: SystemTx,
+  requestId: string,
+  kind: TimelineEntry['kind'],
+  body: string
+) => insertEntry(db, { requestId, kind, body, authorId: member?.id, createdAt: now });
+
+export const tellMember = (tx: SystemTx, { id, userId, title: body }: Told, title: string) =>
+  notify(tx, [userId], { category: 'cases', title, body, link: `/requests/${id}`, sourceId: id });
+
+export const tellStaff = (tx: SystemTx, staffIds: string[], request: Told, title: string) =>
+  notify(tx, staffIds, {
+    category: 'cases',
+    title,
+    body: `${request.title} · ${request.location}`,
+    link: `/manage/requests/${request.id}`,
+    sourceId: request.id,
+  });
+
+export function hint(tx: SystemTx, { id: requestId, userId }: Told) {
+  tx.emit('staff', 'requests:updated', { requestId });
+  tx.emit([userId], 'requests:updated', { requestId });
+}
