@@ -2,7 +2,7 @@
 
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect } from 'react';
+import { createContext, use, useEffect, useId } from 'react';
 import { Platform } from 'react-native';
 import { ask } from '@/store/feedback.store';
 
@@ -15,7 +15,16 @@ export const askToDiscard = () =>
     destructive: true,
   });
 
+/** Collects the unsaved parts of a pane that can be replaced without leaving the screen. */
+export const UnsavedParts = createContext<Set<string> | null>(null);
+
 export function useLeaveWarning(unsaved: boolean) {
+  const [parts, partId] = [use(UnsavedParts), useId()];
+  useEffect(() => {
+    if (unsaved) parts?.add(partId);
+    return () => void parts?.delete(partId);
+  }, [unsaved, parts, partId]);
+
   const navigation = useNavigation();
   usePreventRemove(unsaved, async ({ data }) => {
     if (await askToDiscard()) navigation.dispatch(data.action);

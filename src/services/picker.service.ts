@@ -55,6 +55,13 @@ export async function pickPhotos(source: PhotoSource, most = 1): Promise<LocalFi
   }
 }
 
+/** What was being picked when Android killed the app behind the camera or the library. */
+export async function recoverPhotos(): Promise<LocalFile[]> {
+  const result = await ImagePicker.getPendingResultAsync();
+  const assets = result && 'assets' in result ? result.assets : null;
+  return Promise.all((assets ?? []).map(asUploadable));
+}
+
 export async function pickDocument(mediaTypes: string[]): Promise<LocalFile | undefined> {
   const asset = (await getDocumentAsync({ type: mediaTypes, base64: false })).assets?.[0];
   if (!asset) return undefined;

@@ -22,5 +22,8 @@ interface Versioned {
 /** Tells the second of two people who act on one record what the first did. */
 export function refuseIfOvertaken({ member }: Call, record: Versioned, seen = record.version) {
   if (seen === record.version || record.changedById === member.id) return;
-  throw conflict('changed', `${record.lastChange} while you had this open. Check it and try again.`);
+  throw conflict(
+    'changed',
+    `${record.lastChange} while you had this open. Check it and try again.`
+  );
 }

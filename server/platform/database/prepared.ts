@@ -22,6 +22,10 @@ export function prepared<Result>(build: (db: Db) => { prepare(name: string): Sta
 /** A value supplied when a prepared query runs. It goes to the driver as it is. */
 export const arg = <Value = never>(name: string): SQL<Value> => sql`${sql.placeholder(name)}`;
 
+/** For an insert or update: gives each of these columns the argument of the same name. */
+export const args = <Name extends string>(...names: Name[]) =>
+  Object.fromEntries(names.map(name => [name, arg(name)])) as Record<Name, SQL<never>>;
+
 /** The row of a statement that always gives one, such as an insert. */
 export function only<Row>([row]: Row[]) {
   if (!row) throw new Error('The statement gave no row');
