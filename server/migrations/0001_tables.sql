@@ -1,13 +1,20 @@
 CREATE TYPE "public"."member_role" AS ENUM('resident', 'staff', 'counsellor', 'admin');--> statement-breakpoint
+CREATE TYPE "public"."case_state" AS ENUM('open', 'awaiting_member', 'resolved');--> statement-breakpoint
 CREATE TYPE "public"."appointment_state" AS ENUM('booked', 'cancelled', 'attended', 'no_show');--> statement-breakpoint
 CREATE TYPE "public"."slot_state" AS ENUM('open', 'booked', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."event_kind" AS ENUM('event', 'tutorial', 'support_session');--> statement-breakpoint
 CREATE TYPE "public"."event_status" AS ENUM('scheduled', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."signup_state" AS ENUM('confirmed', 'waitlisted', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."expense_category" AS ENUM('travel', 'supplies', 'event', 'other');--> statement-breakpoint
+CREATE TYPE "public"."expense_state" AS ENUM('draft', 'submitted', 'approved', 'rejected', 'paid');--> statement-breakpoint
 CREATE TYPE "public"."file_variant" AS ENUM('full', 'thumb');--> statement-breakpoint
 CREATE TYPE "public"."news_status" AS ENUM('draft', 'published');--> statement-breakpoint
 CREATE TYPE "public"."notify_category" AS ENUM('announcements', 'events', 'cases', 'expenses', 'forum_replies');--> statement-breakpoint
 CREATE TYPE "public"."push_platform" AS ENUM('ios', 'android');--> statement-breakpoint
+CREATE TYPE "public"."queue_topic" AS ENUM('maintenance', 'it', 'house', 'cases', 'expenses');--> statement-breakpoint
+CREATE TYPE "public"."request_category" AS ENUM('maintenance', 'it', 'house');--> statement-breakpoint
+CREATE TYPE "public"."request_entry_kind" AS ENUM('change', 'comment');--> statement-breakpoint
+CREATE TYPE "public"."request_state" AS ENUM('submitted', 'in_progress', 'resolved', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."roll_call_answer" AS ENUM('safe', 'need_help', 'away');--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
@@ -46,6 +53,34 @@ CREATE TABLE "audit_entries" (
 	"record_id" uuid,
 	"summary" text NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "case_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" integer GENERATED ALWAYS AS IDENTITY (sequence name "case_messages_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"body" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"case_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "cases" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"replier_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"changed_by_id" uuid,
+	"last_change" text DEFAULT '' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"subject" text NOT NULL,
+	"searchable" text GENERATED ALWAYS AS (search_form(subject)) STORED,
+	"state" "case_state" DEFAULT 'open' NOT NULL,
+	"reader_ids" uuid[],
+	"waiting_since" timestamp (3) with time zone NOT NULL,
+	"prompt_at" timestamp (3) with time zone,
+	"prompted" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "cases_readers" CHECK (cardinality("cases"."reader_ids") > 0)
 );
 --> statement-breakpoint
 CREATE TABLE "appointments" (
@@ -123,6 +158,30 @@ CREATE TABLE "signups" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"attended" boolean DEFAULT false NOT NULL,
 	"reminded_of" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "expenses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"category" "expense_category" NOT NULL,
+	"description" text NOT NULL,
+	"receipt_id" uuid,
+	"state" "expense_state" DEFAULT 'draft' NOT NULL,
+	"reviewer_id" uuid,
+	"review_note" text,
+	"payment_reference" text,
+	"searchable" text GENERATED ALWAYS AS (search_form(description || ' ' || coalesce(payment_reference, ''))) STORED,
+	"changed_by_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"submitted_at" timestamp (3) with time zone,
+	"paid_at" timestamp (3) with time zone,
+	CONSTRAINT "expenses_amount" CHECK ("expenses"."amount_cents" > 0),
+	CONSTRAINT "expenses_receipted" CHECK ("expenses"."state" = 'draft' or "expenses"."receipt_id" is not null),
+	CONSTRAINT "expenses_dated" CHECK (("expenses"."state" = 'draft') = ("expenses"."submitted_at" is null)),
+	CONSTRAINT "expenses_paid" CHECK (("expenses"."state" = 'paid') = ("expenses"."paid_at" is not null)),
+	CONSTRAINT "expenses_reviewer" CHECK ("expenses"."reviewer_id" <> "expenses"."user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "attachments" (
@@ -257,6 +316,45 @@ CREATE TABLE "places" (
 	"search_words" text GENERATED ALWAYS AS (search_form(name || ' ' || category || ' ' || description)) STORED NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "queue_alerts" (
+	"topic" "queue_topic" NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "queue_alerts_topic_user_id_pk" PRIMARY KEY("topic","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "request_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" integer GENERATED ALWAYS AS IDENTITY (sequence name "request_entries_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"body" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"request_id" uuid NOT NULL,
+	"kind" "request_entry_kind" NOT NULL,
+	"author_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"replier_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"changed_by_id" uuid,
+	"last_change" text DEFAULT '' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"category" "request_category" NOT NULL,
+	"title" text NOT NULL,
+	"location" text NOT NULL,
+	"description" text NOT NULL,
+	"searchable" text GENERATED ALWAYS AS (search_form(location || ' ' || description)) STORED,
+	"photo_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"urgent" boolean NOT NULL,
+	"may_enter" boolean NOT NULL,
+	"state" "request_state" DEFAULT 'submitted' NOT NULL,
+	"assignee_id" uuid,
+	"resolved_at" timestamp (3) with time zone,
+	CONSTRAINT "requests_resolution" CHECK (("requests"."state" in ('submitted', 'in_progress')) = ("requests"."resolved_at" is null))
+);
+--> statement-breakpoint
 CREATE TABLE "roll_call_entries" (
 	"roll_call_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -313,6 +411,10 @@ CREATE TABLE "socket_io_attachments" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "case_messages" ADD CONSTRAINT "case_messages_case_id_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."cases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "case_messages" ADD CONSTRAINT "case_messages_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cases" ADD CONSTRAINT "cases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cases" ADD CONSTRAINT "cases_changed_by_id_users_id_fk" FOREIGN KEY ("changed_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_slot_id_slots_id_fk" FOREIGN KEY ("slot_id") REFERENCES "public"."slots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_counsellor_id_users_id_fk" FOREIGN KEY ("counsellor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -322,6 +424,10 @@ ALTER TABLE "calendar_links" ADD CONSTRAINT "calendar_links_user_id_users_id_fk"
 ALTER TABLE "events" ADD CONSTRAINT "events_place_id_places_id_fk" FOREIGN KEY ("place_id") REFERENCES "public"."places"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "signups" ADD CONSTRAINT "signups_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "signups" ADD CONSTRAINT "signups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_receipt_id_files_id_fk" FOREIGN KEY ("receipt_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_reviewer_id_users_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_changed_by_id_users_id_fk" FOREIGN KEY ("changed_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_chunks" ADD CONSTRAINT "file_chunks_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -339,6 +445,12 @@ ALTER TABLE "news" ADD CONSTRAINT "news_author_id_users_id_fk" FOREIGN KEY ("aut
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "queue_alerts" ADD CONSTRAINT "queue_alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "request_entries" ADD CONSTRAINT "request_entries_request_id_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "request_entries" ADD CONSTRAINT "request_entries_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_changed_by_id_users_id_fk" FOREIGN KEY ("changed_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roll_call_entries" ADD CONSTRAINT "roll_call_entries_roll_call_id_roll_calls_id_fk" FOREIGN KEY ("roll_call_id") REFERENCES "public"."roll_calls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roll_call_entries" ADD CONSTRAINT "roll_call_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "roll_call_entries" ADD CONSTRAINT "roll_call_entries_marked_by_id_users_id_fk" FOREIGN KEY ("marked_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -346,6 +458,10 @@ ALTER TABLE "roll_calls" ADD CONSTRAINT "roll_calls_started_by_id_users_id_fk" F
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_email" ON "users" USING btree ("email") WHERE "users"."retired_at" is null;--> statement-breakpoint
 CREATE INDEX "audit_entries_order" ON "audit_entries" USING btree ("at","id");--> statement-breakpoint
+CREATE INDEX "case_messages_thread" ON "case_messages" USING btree ("case_id","position");--> statement-breakpoint
+CREATE INDEX "cases_mine" ON "cases" USING btree ("user_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "cases_by_state" ON "cases" USING btree ("state","waiting_since","id");--> statement-breakpoint
+CREATE INDEX "cases_queue" ON "cases" USING btree ("waiting_since","id") WHERE "cases"."state" <> 'resolved';--> statement-breakpoint
 CREATE UNIQUE INDEX "appointments_slot" ON "appointments" USING btree ("slot_id") WHERE "appointments"."state" <> 'cancelled';--> statement-breakpoint
 CREATE INDEX "appointments_member" ON "appointments" USING btree ("user_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "appointments_counsellor" ON "appointments" USING btree ("counsellor_id","starts_at","id");--> statement-breakpoint
@@ -357,6 +473,11 @@ CREATE INDEX "events_length" ON "events" USING btree (("ends_at" - "starts_at"))
 CREATE INDEX "events_series" ON "events" USING btree ("series_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "signups_member" ON "signups" USING btree ("user_id","event_id");--> statement-breakpoint
 CREATE INDEX "signups_order" ON "signups" USING btree ("event_id","turn");--> statement-breakpoint
+CREATE INDEX "expenses_mine" ON "expenses" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "expenses_by_state" ON "expenses" USING btree ("state","submitted_at","id");--> statement-breakpoint
+CREATE INDEX "expenses_submitted" ON "expenses" USING btree ("submitted_at","id");--> statement-breakpoint
+CREATE INDEX "expenses_queue" ON "expenses" USING btree ("submitted_at","id") WHERE "expenses"."state" in ('submitted', 'approved');--> statement-breakpoint
+CREATE INDEX "expenses_receipt" ON "expenses" USING btree ("receipt_id");--> statement-breakpoint
 CREATE INDEX "attachments_file" ON "attachments" USING btree ("file_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "forums_name" ON "forums" USING btree (lower("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "posts_order" ON "posts" USING btree ("thread_id","position");--> statement-breakpoint
@@ -372,6 +493,12 @@ CREATE INDEX "notifications_outbox" ON "notifications" USING btree ("push_due_at
 CREATE INDEX "notifications_source" ON "notifications" USING btree ("source_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_user" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_session" ON "push_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "request_entries_timeline" ON "request_entries" USING btree ("request_id","position");--> statement-breakpoint
+CREATE INDEX "requests_mine" ON "requests" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "requests_queue" ON "requests" USING btree ((not "urgent"),"created_at","id") WHERE "requests"."state" in ('submitted', 'in_progress');--> statement-breakpoint
+CREATE INDEX "requests_opened" ON "requests" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "requests_finished" ON "requests" USING btree ("resolved_at","id");--> statement-breakpoint
+CREATE INDEX "requests_to_close" ON "requests" USING btree ("resolved_at") WHERE "requests"."state" = 'resolved';--> statement-breakpoint
 CREATE INDEX "roll_call_entries_board" ON "roll_call_entries" USING btree ("roll_call_id","board_position");--> statement-breakpoint
 CREATE UNIQUE INDEX "roll_calls_one_running" ON "roll_calls" USING btree ((true)) WHERE "roll_calls"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "idempotency_keys_age" ON "idempotency_keys" USING btree ("created_at");
