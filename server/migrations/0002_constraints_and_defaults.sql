@@ -6,3 +6,5 @@ INSERT INTO "emergency_contacts" ("name", "phone", "note") VALUES
   ('Lifeline', '13 11 14', 'Crisis support, at any hour');
 --> statement-breakpoint
 INSERT INTO "forums" ("name", "description", "order") VALUES ('General', 'Anything about college life', 0);
+--> statement-breakpoint
+ALTER TABLE "slots" ADD CONSTRAINT "slots_apart" EXCLUDE USING gist ("counsellor_id" WITH =, tstzrange("starts_at", "ends_at") WITH &&) WHERE ("state" <> 'closed');
