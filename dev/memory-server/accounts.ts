@@ -14,6 +14,7 @@ export function accountsInMemory() {
     photoUrl: null,
     directoryVisible: true,
     showEmail: false,
+    roomNoteDismissed: false,
     notifyPrefs: allCategoriesOn,
     college,
     ...login,

@@ -14,6 +14,7 @@ export const me = person.extend({
   department: z.string().nullable(),
   directoryVisible: z.boolean(),
   showEmail: z.boolean(),
+  roomNoteDismissed: z.boolean(),
   notifyPrefs: z.record(z.enum(notifyCategories), z.boolean()),
   college,
 });
@@ -23,6 +24,7 @@ const meChange = z
   .object({
     directoryVisible: flag,
     showEmail: flag,
+    roomNoteDismissed: flag,
     notifyPrefs: z.partialRecord(z.enum(notifyCategories), flag),
     photoId: id.nullable(),
   })

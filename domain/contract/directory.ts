@@ -1,3 +1,34 @@
+// The directory of residents and staff.
+
+import { z } from 'zod';
+import { limits } from '../rules/limits';
+import { roles } from '../rules/roles';
+import { optionalText, page, pageQuery, person } from './fields';
 import type { RouteTable } from './route';
 
-export const directoryRoutes = {} satisfies RouteTable;
+const profileCard = person.extend({
+  role: z.enum(roles),
+  department: z.string().nullable(),
+  /** Null unless the member shares it. */
+  email: z.string().nullable(),
+  /** Null except for staff. */
+  room: z.string().nullable(),
+  directoryVisible: z.boolean(),
+});
+export type ProfileCard = z.infer<typeof profileCard>;
+
+const directoryQuery = pageQuery.extend({
+  q: optionalText(limits.search).default(''),
+  filter: z.enum(['all', 'residents', 'staff']).default('all'),
+});
+export type DirectoryQuery = z.infer<typeof directoryQuery>;
+
+export const directoryRoutes = {
+  'GET /directory': {
+    summary: 'Members by name, role, room or department, best match first',
+    access: 'member',
+    query: directoryQuery,
+    response: page(profileCard),
+  },
+  'GET /directory/:id': { summary: 'One profile card', access: 'member', response: profileCard },
+} satisfies RouteTable;

@@ -2,6 +2,7 @@
 
 import type { z } from 'zod';
 import { accountRoutes, signInRoutes } from './accounts';
+import { auditRoutes } from './audit';
 import { feedRoutes } from './feed';
 import { fileRoutes } from './files';
 import { forumRoutes } from './forums';
@@ -27,6 +28,7 @@ export const contract = {
   ...signInRoutes,
   ...accountRoutes,
   ...peopleRoutes,
+  ...auditRoutes,
   ...fileRoutes,
   ...notificationRoutes,
   ...feedRoutes,

@@ -3,7 +3,8 @@
 import { z } from 'zod';
 import { limits } from '../rules/limits';
 import { roles } from '../rules/roles';
-import { flag, optionalText, person, text } from './fields';
+import { mostRosterRows } from '../rules/roster';
+import { flag, id, optionalText, page, pageQuery, person, text } from './fields';
 import type { RouteTable } from './route';
 
 const user = person.extend({
@@ -33,7 +34,41 @@ export type Enrolment = z.infer<typeof enrolment>;
 const userChange = enrolment.extend({ active: flag, directoryVisible: flag }).partial();
 export type UserChange = z.infer<typeof userChange>;
 
+const userQuery = pageQuery.extend({
+  q: optionalText(limits.search).default(''),
+  filter: z.enum(['all', 'residents', 'staff', 'inactive']).default('all'),
+});
+export type UserQuery = z.infer<typeof userQuery>;
+
+const rosterMember = user.pick({
+  name: true,
+  email: true,
+  role: true,
+  room: true,
+  department: true,
+});
+export type RosterMember = z.infer<typeof rosterMember>;
+
+const rosterRow = rosterMember.extend({ row: z.int() });
+
+const rosterReport = z.object({
+  added: z.array(rosterRow),
+  changed: z.array(rosterRow.extend({ id, before: rosterMember })),
+  unchanged: z.array(rosterRow.extend({ id })),
+  missing: z.array(rosterMember.extend({ id })),
+  /** Those in the file whose accounts are deactivated. An import doesn't restore them. */
+  inactive: z.array(rosterMember.extend({ id })),
+  problems: z.array(z.object({ row: z.int(), message: z.string() })),
+});
+export type RosterReport = z.infer<typeof rosterReport>;
+
 export const peopleRoutes = {
+  'GET /users': {
+    summary: 'Members, best match first',
+    access: 'admin',
+    query: userQuery,
+    response: page(user),
+  },
   'POST /users': {
     summary: 'Enrols a member',
     access: 'admin',
@@ -52,5 +87,20 @@ export const peopleRoutes = {
     summary: 'Closes an account for good, so that its address can be enrolled anew',
     access: 'admin',
     response: user,
+  },
+  'POST /users/import': {
+    summary: 'Previews a roster in .xlsx or CSV, or applies all of it',
+    access: 'admin',
+    query: z.object({ apply: z.enum(['true', 'false'], 'Give true or false').default('false') }),
+    upload: true,
+    response: rosterReport,
+  },
+  'POST /users/standing': {
+    summary: 'Deactivates or restores several members, all or none',
+    access: 'admin',
+    body: z.object({
+      ids: z.array(id).min(1, 'Tick at least one person').max(mostRosterRows),
+      active: flag,
+    }),
   },
 } satisfies RouteTable;

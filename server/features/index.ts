@@ -2,6 +2,7 @@
 
 import type { Feature } from '../platform/feature';
 import { accountsFeature } from './accounts';
+import { auditFeature } from './audit';
 import { feedFeature } from './feed';
 import { filesFeature } from './files';
 import { forumsFeature } from './forums';
@@ -29,6 +30,7 @@ export const features: Feature[] = [
   filesFeature,
   accountsFeature,
   peopleFeature,
+  auditFeature,
   eventsFeature,
   counsellingFeature,
   placesFeature,

@@ -4,11 +4,11 @@ import { allCategoriesOn } from '@domain/rules/notifications';
 import { arg, only, prepared } from '@server/platform/database/prepared';
 import type { Scope } from '@server/platform/scope';
 import { presentPerson } from './person';
-import { users } from './tables';
+import { accountColumns, users } from './tables';
 
 export const selectUser = prepared(db =>
   db
-    .select()
+    .select(accountColumns)
     .from(users)
     .where(eq(users.id, arg('id')))
 );
@@ -23,6 +23,7 @@ export async function loadMe({ db, college }: Scope, id: string): Promise<Me> {
     department: user.department,
     directoryVisible: user.directoryVisible,
     showEmail: user.showEmail,
+    roomNoteDismissed: user.roomNoteDismissed,
     notifyPrefs: { ...allCategoriesOn, ...user.notifyPrefs },
     college: { name: college.name, timeZone: college.timeZone },
   };

@@ -13,6 +13,9 @@ import {
 import type { NotifyPrefs } from '@domain/rules/notifications';
 import { roles } from '@domain/rules/roles';
 import { instant, primaryId } from '@server/platform/database/columns';
+import { searchForm } from '@server/platform/database/search';
+import { searchKeys } from '@server/platform/database/word-search';
+import { memberKeys } from './search-keys';
 
 export const memberRole = pgEnum('member_role', roles);
 
@@ -30,6 +33,7 @@ export const users = pgTable(
     photoId: uuid(),
     directoryVisible: boolean().notNull().default(true),
     showEmail: boolean().notNull().default(false),
+    roomNoteDismissed: boolean().notNull().default(false),
     /** Only the member's own choices. A category that is absent is on. */
     notifyPrefs: jsonb().$type<Partial<NotifyPrefs>>().notNull().default({}),
     active: boolean().notNull().default(true),
@@ -37,17 +41,24 @@ export const users = pgTable(
     /** A retired account never opens again, and its address can be enrolled anew. */
     retiredAt: instant(),
     createdAt: instant().notNull().defaultNow(),
+    sortName: text()
+      .notNull()
+      .generatedAlwaysAs(searchForm(sql`name`)),
+    searchKeys: searchKeys().notNull().generatedAlwaysAs(memberKeys),
   },
   table => [
     uniqueIndex('users_email')
       .on(table.email)
       .where(sql`${table.retiredAt} is null`),
+    index('users_by_name').on(table.sortName, table.id),
+    index('users_search').using('gin', table.searchKeys).with({ fastupdate: false }),
     check('users_email_lower_case', sql`${table.email} = lower(${table.email})`),
     check('users_retired_inactive', sql`${table.retiredAt} is null or not ${table.active}`),
   ]
 );
 
-export const accountColumns = getTableColumns(users);
+const { searchKeys: _onlyForSearch, ...accountColumns } = getTableColumns(users);
+export { accountColumns };
 export type Account = Pick<typeof users.$inferSelect, keyof typeof accountColumns>;
 
 /** A column that names a member. Members are deactivated, never deleted. */

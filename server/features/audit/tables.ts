@@ -13,5 +13,9 @@ export const auditEntries = pgTable(
     summary: text().notNull(),
     at: instant().notNull(),
   },
-  table => [index('audit_entries_order').on(table.at, table.id)]
+  table => [
+    index('audit_entries_order').on(table.at, table.id),
+    index('audit_entries_actor').on(table.actorId),
+    index('audit_entries_record').on(table.recordId),
+  ]
 );

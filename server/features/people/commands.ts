@@ -79,17 +79,9 @@ async function auditChange(tx: Tx, before: Account, after: Account) {
     field => after[field] !== before[field]
   );
   if (edited.length) await audit(tx, 'user.edited', id, `Edited ${name} (${edited.join(', ')})`);
-  if (after.role !== before.role) {
-    const move = `from ${roleNames[before.role]} to ${roleNames[after.role]}`;
-    await audit(tx, 'user.role_changed', id, `Changed the role of ${name} ${move}`);
-  }
   if (after.directoryVisible !== before.directoryVisible) {
     const verb = after.directoryVisible ? 'Listed' : 'Unlisted';
     await audit(tx, `user.${verb.toLowerCase()}`, id, `${verb} ${name} in the directory`);
-  }
-  if (after.active !== before.active) {
-    const verb = after.active ? 'Restored' : 'Deactivated';
-    await audit(tx, `user.${verb.toLowerCase()}`, id, `${verb} ${name}`);
   }
 }
 
@@ -118,6 +110,6 @@ export async function retireUser(tx: Tx, features: Feature[], id: string) {
   return id;
 }
 
-export async function deactivateAll(tx: Tx, features: Feature[], ids: string[]) {
-  for (const id of ids) await changeUser(tx, features, id, { active: false });
+export async function setAllActive(tx: Tx, features: Feature[], ids: string[], active: boolean) {
+  for (const id of ids) await changeUser(tx, features, id, { active });
 }

@@ -1,12 +1,33 @@
-import type { User } from '@domain/contract/people';
+import { sql } from 'drizzle-orm';
+import type { User, UserQuery } from '@domain/contract/people';
+import { arg } from '@server/platform/database/prepared';
 import { found } from '@server/platform/http/refusal';
 import type { Call } from '@server/platform/scope';
-import { presentPerson } from '../accounts/person';
+import { personColumns, presentPerson } from '../accounts/person';
 import { selectUser } from '../accounts/queries';
-import type { Account } from '../accounts/tables';
+import { memberFinder, memberGroup } from '../accounts/search';
+import { users, type Account } from '../accounts/tables';
 import { accountPermissions } from './policy';
 
-const presentUser = (user: Account): User => ({
+const userColumns = {
+  ...personColumns(users),
+  email: users.email,
+  role: users.role,
+  room: users.room,
+  department: users.department,
+  directoryVisible: users.directoryVisible,
+  active: users.active,
+  retiredAt: users.retiredAt,
+  firstSignInAt: users.firstSignInAt,
+};
+
+const findUsers = memberFinder(
+  'admin',
+  userColumns,
+  sql`${arg('filter')} in ('all', case when ${users.active} then ${memberGroup} else 'inactive' end)`
+);
+
+const presentUser = (user: Pick<Account, keyof typeof userColumns>): User => ({
   ...presentPerson(user),
   email: user.email,
   role: user.role,
@@ -21,3 +42,5 @@ const presentUser = (user: Account): User => ({
 
 export const loadUser = async ({ db }: Call, id: string) =>
   presentUser(found(await selectUser(db, { id }), 'member'));
+
+export const listUsers = ({ db }: Call, query: UserQuery) => findUsers(db, query, presentUser);

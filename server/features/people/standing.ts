@@ -1,11 +1,13 @@
 // What follows when a member is deactivated or restored, or their role changes.
 
+import { roleNames } from '@domain/rules/roles';
 import type { Feature } from '@server/platform/feature';
 import type { Tx } from '@server/platform/scope';
 import { endSessionsOf } from '../accounts/sessions';
 import type { Account } from '../accounts/tables';
+import { audit } from '../audit/record';
 
-type Standing = Pick<Account, 'id' | 'role' | 'active'>;
+type Standing = Pick<Account, 'id' | 'name' | 'role' | 'active'>;
 
 /** Changes of standing and imports take turns, so two admins can't each remove the other. */
 export const lockRoster = ({ db }: Tx) =>
@@ -18,10 +20,19 @@ export async function followStanding(
   after: Standing
 ) {
   if (before.role === after.role && before.active === after.active) return;
-  await endSessionsOf(tx, after.id);
+  const { id, name } = after;
+  if (after.role !== before.role) {
+    const move = `from ${roleNames[before.role]} to ${roleNames[after.role]}`;
+    await audit(tx, 'user.role_changed', id, `Changed the role of ${name} ${move}`);
+  }
+  if (after.active !== before.active) {
+    const verb = after.active ? 'Restored' : 'Deactivated';
+    await audit(tx, `user.${verb.toLowerCase()}`, id, `${verb} ${name}`);
+  }
+  await endSessionsOf(tx, id);
   for (const feature of features) {
     await feature.onStandingChange?.(tx, {
-      memberId: after.id,
+      memberId: id,
       before: { role: before.role, active: before.active },
       after: { role: after.role, active: after.active },
     });

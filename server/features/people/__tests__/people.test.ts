@@ -76,3 +76,38 @@ test('retiring frees the address for a new account, and the old one never opens 
   const successor = await enrol(admin, neighbour.email);
   expect((await college.signIn(neighbour.email)).id).toBe(successor.id);
 });
+
+test('admins find members by address too, the unlisted and deactivated included', async ({
+  admin,
+  neighbour,
+}) => {
+  await change(admin, neighbour, { active: false, directoryVisible: false });
+  const found = async query =>
+    (await admin.call('GET /users', { query })).items.map(user => user.name);
+  for (const query of [{ q: neighbour.email }, { q: 'dang' }, { filter: 'inactive' }])
+    expect(await found(query)).toEqual(['Linh Đặng']);
+  expect(await found({ filter: 'residents' })).toEqual(['Mia Thompson']);
+});
+
+test('only admins read the audit trail, newest first', async ({
+  college,
+  admin,
+  staff,
+  neighbour,
+}) => {
+  await change(admin, neighbour, { role: 'staff' });
+  college.setTime(Date.now() + 1000);
+  await enrol(admin, 'zoe@college.example');
+  expect(await statusOf(staff.call('GET /audit'))).toBe(403);
+  const promotion = {
+    actor: { id: admin.id },
+    summary: 'Changed the role of Linh Đặng from Resident to Staff',
+  };
+  expect((await admin.call('GET /audit')).items).toMatchObject([
+    { action: 'user.enrolled' },
+    promotion,
+  ]);
+  expect(
+    (await admin.call('GET /audit', { query: { memberId: neighbour.id } })).items
+  ).toMatchObject([promotion]);
+});

@@ -1,0 +1,73 @@
+import { eq } from 'drizzle-orm';
+import type { DocumentInput } from '@domain/contract/documents';
+import { contentProblem, withContent } from '@domain/rules/documents';
+import { only } from '@server/platform/database/prepared';
+import { found, invalid } from '@server/platform/http/refusal';
+import { plainTextOf } from '@server/platform/markdown';
+import type { Tx } from '@server/platform/scope';
+import { audit } from '../audit/record';
+import { attachFiles, detachFiles } from '../files/attachments';
+import { documents } from './tables';
+
+type Content = Parameters<typeof withContent>[0];
+
+/** PostgreSQL can't index a word of over 2 kB, so long runs are broken up. */
+const wordsOf = (body: string) => plainTextOf(body).replace(/\S{100}/gu, '$& ');
+
+async function replaceContent(tx: Tx, id: string, before: Content, change: Partial<DocumentInput>) {
+  const content = withContent(before, change);
+  const problem = contentProblem(content);
+  if (problem) throw invalid('body', problem);
+  if (content.fileId !== before.fileId) {
+    const fileIds = content.fileId ? [content.fileId] : [];
+    await attachFiles(tx, {
+      kind: 'document',
+      recordId: id,
+      fileIds,
+      field: 'fileId',
+      accept: 'pdf',
+    });
+  }
+  return { ...content, words: wordsOf(content.body ?? ''), updatedAt: tx.now };
+}
+
+async function record(tx: Tx, verb: string, id: string, title: string) {
+  await audit(tx, `document.${verb.toLowerCase()}`, id, `${verb} the document “${title}”`);
+  tx.emit('everyone', 'documents:updated', { documentId: id });
+}
+
+export async function createDocument(tx: Tx, input: DocumentInput) {
+  const id = crypto.randomUUID();
+  const content = await replaceContent(tx, id, { fileId: null, body: null, version: 0 }, input);
+  await tx.db.insert(documents).values({ ...input, ...content, id });
+  await record(tx, 'Published', id, input.title);
+  return id;
+}
+
+export async function changeDocument(tx: Tx, id: string, change: Partial<DocumentInput>) {
+  const { title, fileId, body, version } = documents;
+  const thisOne = eq(documents.id, id);
+  const before = found(
+    await tx.db.select({ fileId, body, version }).from(documents).where(thisOne).for('update'),
+    'document'
+  );
+  const content = await replaceContent(tx, id, before, change);
+  const after = only(
+    await tx.db
+      .update(documents)
+      .set({ ...change, ...content })
+      .where(thisOne)
+      .returning({ title })
+  );
+  await record(tx, content.version > before.version ? 'Replaced' : 'Edited', id, after.title);
+  return id;
+}
+
+export async function deleteDocument(tx: Tx, id: string) {
+  const deleted = await tx.db
+    .delete(documents)
+    .where(eq(documents.id, id))
+    .returning({ title: documents.title });
+  await detachFiles(tx, { kind: 'document', recordId: id });
+  await record(tx, 'Removed', id, found(deleted, 'document').title);
+}
