@@ -2,6 +2,7 @@ CREATE TYPE "public"."member_role" AS ENUM('resident', 'staff', 'counsellor', 'a
 CREATE TYPE "public"."case_state" AS ENUM('open', 'awaiting_member', 'resolved');--> statement-breakpoint
 CREATE TYPE "public"."appointment_state" AS ENUM('booked', 'cancelled', 'attended', 'no_show');--> statement-breakpoint
 CREATE TYPE "public"."slot_state" AS ENUM('open', 'booked', 'closed');--> statement-breakpoint
+CREATE TYPE "public"."document_section" AS ENUM('handbook', 'policy', 'safety', 'key_document', 'library', 'guide');--> statement-breakpoint
 CREATE TYPE "public"."event_kind" AS ENUM('event', 'tutorial', 'support_session');--> statement-breakpoint
 CREATE TYPE "public"."event_status" AS ENUM('scheduled', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."signup_state" AS ENUM('confirmed', 'waitlisted', 'cancelled');--> statement-breakpoint
@@ -36,11 +37,14 @@ CREATE TABLE "users" (
 	"photo_id" uuid,
 	"directory_visible" boolean DEFAULT true NOT NULL,
 	"show_email" boolean DEFAULT false NOT NULL,
+	"room_note_dismissed" boolean DEFAULT false NOT NULL,
 	"notify_prefs" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
 	"first_sign_in_at" timestamp (3) with time zone,
 	"retired_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"sort_name" text GENERATED ALWAYS AS (search_form(name)) STORED NOT NULL,
+	"search_keys" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(tagged('n', search_words(name)) || tagged('s', slips_of(search_words(name))) || tagged('d', search_words(case role when 'resident' then 'resident student' when 'counsellor' then 'counsellor staff' when 'admin' then 'administrator staff' else 'staff' end || ' ' || coalesce(department, ''))) || tagged('w', case when first_sign_in_at is not null then array[regexp_replace(search_form(room) collate "und-x-icu", '[^[:alnum:]]', '', 'g')] end) || tagged('r', search_words(room) || array[regexp_replace(search_form(room) collate "und-x-icu", '[^[:alnum:]]', '', 'g')]) || tagged('e', search_words(email)))) STORED NOT NULL,
 	CONSTRAINT "users_auth_id" UNIQUE("auth_id"),
 	CONSTRAINT "users_email_lower_case" CHECK ("users"."email" = lower("users"."email")),
 	CONSTRAINT "users_retired_inactive" CHECK ("users"."retired_at" is null or not "users"."active")
@@ -103,6 +107,21 @@ CREATE TABLE "slots" (
 	"location" text NOT NULL,
 	"state" "slot_state" DEFAULT 'open' NOT NULL,
 	CONSTRAINT "slots_span" CHECK ("slots"."ends_at" > "slots"."starts_at")
+);
+--> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"section" "document_section" NOT NULL,
+	"title" text NOT NULL,
+	"file_id" uuid,
+	"body" text,
+	"words" text NOT NULL,
+	"version" integer NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"sort_title" text GENERATED ALWAYS AS (search_form(title)) STORED NOT NULL,
+	"title_keys" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(search_words(title))) STORED,
+	"search_keys" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(search_words(title || ' ' || words))) STORED,
+	CONSTRAINT "documents_one_content" CHECK (num_nonnulls("documents"."file_id", "documents"."body") = 1)
 );
 --> statement-breakpoint
 CREATE TABLE "emergency_contacts" (
@@ -419,6 +438,7 @@ ALTER TABLE "appointments" ADD CONSTRAINT "appointments_slot_id_slots_id_fk" FOR
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_counsellor_id_users_id_fk" FOREIGN KEY ("counsellor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "slots" ADD CONSTRAINT "slots_counsellor_id_users_id_fk" FOREIGN KEY ("counsellor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_links" ADD CONSTRAINT "calendar_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_place_id_places_id_fk" FOREIGN KEY ("place_id") REFERENCES "public"."places"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -457,7 +477,11 @@ ALTER TABLE "roll_call_entries" ADD CONSTRAINT "roll_call_entries_marked_by_id_u
 ALTER TABLE "roll_calls" ADD CONSTRAINT "roll_calls_started_by_id_users_id_fk" FOREIGN KEY ("started_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_email" ON "users" USING btree ("email") WHERE "users"."retired_at" is null;--> statement-breakpoint
+CREATE INDEX "users_by_name" ON "users" USING btree ("sort_name","id");--> statement-breakpoint
+CREATE INDEX "users_search" ON "users" USING gin ("search_keys") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "audit_entries_order" ON "audit_entries" USING btree ("at","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_actor" ON "audit_entries" USING btree ("actor_id");--> statement-breakpoint
+CREATE INDEX "audit_entries_record" ON "audit_entries" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "case_messages_thread" ON "case_messages" USING btree ("case_id","position");--> statement-breakpoint
 CREATE INDEX "cases_mine" ON "cases" USING btree ("user_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "cases_by_state" ON "cases" USING btree ("state","waiting_since","id");--> statement-breakpoint
@@ -467,6 +491,8 @@ CREATE INDEX "appointments_member" ON "appointments" USING btree ("user_id","sta
 CREATE INDEX "appointments_counsellor" ON "appointments" USING btree ("counsellor_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "appointments_booked" ON "appointments" USING btree ("counsellor_id","starts_at","id") WHERE "appointments"."state" = 'booked';--> statement-breakpoint
 CREATE INDEX "slots_open" ON "slots" USING btree ("starts_at","id") WHERE "slots"."state" = 'open';--> statement-breakpoint
+CREATE INDEX "documents_by_title" ON "documents" USING btree ("sort_title","id");--> statement-breakpoint
+CREATE INDEX "documents_search" ON "documents" USING gin ("search_keys") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "shifts_by_end" ON "shifts" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "events_order" ON "events" USING btree ("starts_at","id","ends_at");--> statement-breakpoint
 CREATE INDEX "events_length" ON "events" USING btree (("ends_at" - "starts_at"));--> statement-breakpoint
