@@ -1,0 +1,5 @@
+import { PlaceEditor } from '@/components/map/PlaceEditor';
+
+export default function NewPlaceScreen() {
+  return <PlaceEditor />;
+}

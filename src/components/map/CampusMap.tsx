@@ -1,0 +1,39 @@
+// The map: Mapbox when it has a token and tiles, and otherwise the plain plan.
+
+import { lazy, Suspense, useState } from 'react';
+import { View } from 'react-native';
+import { mapboxToken } from '@/lib/settings';
+import { useConnection } from '@/store/connection.store';
+import { radius, themedStyles } from '@/theme';
+import type { MapProps } from './pins';
+import { Plan } from './Plan';
+
+const MapboxMap = lazy(() => import('./MapboxMap'));
+
+export function CampusMap(props: MapProps) {
+  const styles = useStyles();
+  const [failed, setFailed] = useState(false);
+  const offline = useConnection(state => state.offline);
+  return (
+    <View style={styles.frame}>
+      {mapboxToken && !failed && !offline ? (
+        <Suspense fallback={<Plan {...props} />}>
+          <MapboxMap {...props} token={mapboxToken} onFail={() => setFailed(true)} />
+        </Suspense>
+      ) : (
+        <Plan {...props} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  frame: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.tones.brand.tint,
+  },
+}));

@@ -1,0 +1,45 @@
+// An event in a day's list.
+
+import { StyleSheet, View } from 'react-native';
+import type { CollegeEvent } from '@domain/contract/events';
+import { Pill, Row, Text } from '@/components/ui';
+import { dayOf, timeOf } from '@/lib/dates';
+import { kindLooks, lengthOf, scarcityOf, standingOf } from '@/lib/schedule';
+
+function timesOn(day: string, event: CollegeEvent) {
+  if (event.allDay) return ['All day'];
+  if (dayOf(event.startsAt) === day) return [timeOf(event.startsAt), lengthOf(event)];
+  return dayOf(event.endsAt) === day ? ['Until', timeOf(event.endsAt)] : ['All day'];
+}
+
+interface Props {
+  event: CollegeEvent;
+  day: string;
+  selected: boolean;
+  onPress: () => unknown;
+}
+
+export function EventRow({ event, day, ...row }: Props) {
+  const [start, length] = timesOn(day, event);
+  const pill = standingOf(event) ?? scarcityOf(event);
+  return (
+    <Row
+      {...row}
+      title={event.title}
+      caption={event.placeName ?? kindLooks[event.kind].label}
+      leading={
+        <View style={styles.times}>
+          <Text variant="label">{start}</Text>
+          {length ? (
+            <Text variant="caption" color="secondary">
+              {length}
+            </Text>
+          ) : null}
+        </View>
+      }
+      trailing={pill && <Pill {...pill} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ times: { minWidth: 64 } });
