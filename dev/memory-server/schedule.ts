@@ -1,5 +1,13 @@
-import type { Me } from '@domain/contract/accounts';
+// Places, events and counselling.
 
-export function scheduleInMemory(_members: Me[]) {
-  return { handlers: {} };
+import type { Me } from '@domain/contract/accounts';
+import { counsellingInMemory } from './counselling';
+import { eventsInMemory } from './events';
+import { placesInMemory } from './places';
+
+export function scheduleInMemory(members: Me[]) {
+  const { places, handlers } = placesInMemory();
+  return {
+    handlers: { ...handlers, ...eventsInMemory(members, places), ...counsellingInMemory() },
+  };
 }
