@@ -26,9 +26,12 @@ export function useWrite<Key extends Exclude<RouteKey, ReadKey>>(key: Key, inval
       await refreshReads(invalidates);
       return answer;
     } catch (error) {
-      // The screen was out of date, so show what is true now.
-      if (error instanceof Refused && [404, 409].includes(error.status))
+      if (error instanceof Refused && [404, 409].includes(error.status)) {
+        // A waitlist place is saved yet answers 409, so the next tap must not pass for a retry.
+        unanswered.current = undefined;
+        // The screen was out of date, so show what is true now.
         await refreshReads(invalidates);
+      }
       throw error;
     }
   };
