@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { runProgram } from '@server/platform/program';
 import { exportApp } from './expo';
+import { addPdfViewer, addServiceWorker } from './offline-shell';
 import { assertNoStandIns } from './release-check';
 
 const folder = 'dist/web';
@@ -21,6 +22,8 @@ async function compress(path: string) {
 runProgram(async () => {
   exportApp(folder, ['web']);
   assertNoStandIns(folder);
+  await addPdfViewer(folder);
+  await addServiceWorker(folder);
   const names = await readdir(folder, { recursive: true });
   await Promise.all(
     names.filter(name => compressible.test(name)).map(name => compress(join(folder, name)))

@@ -6,9 +6,12 @@ import { renderRootComponent } from 'expo-router/build/renderRootComponent';
 import { CollegeSignIn } from '@/components/entry/CollegeSignIn';
 import { PartsContext, type AppParts } from '@/lib/parts';
 import { pushGateway } from '@/services/push.service';
+import { keepShellOffline } from '@/services/shell.service';
 import { connectSocket } from '@/services/socket.service';
 
 const parts: AppParts = { SignInControl: CollegeSignIn, pushGateway, connectLive: connectSocket };
+
+keepShellOffline();
 
 renderRootComponent(() => (
   <PartsContext value={parts}>

@@ -3,6 +3,8 @@
 import { useReadOnVisit } from '@/hooks/useInbox';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useAccountRefresh } from '@/hooks/useMe';
+import { useNewRelease } from '@/hooks/useNewRelease';
+import { useSavedDocumentUpkeep } from '@/hooks/useOpenDocument';
 import { usePushDelivery } from '@/hooks/usePush';
 
 export function WhileSignedIn() {
@@ -10,5 +12,7 @@ export function WhileSignedIn() {
   useLiveUpdates();
   usePushDelivery();
   useReadOnVisit();
+  useSavedDocumentUpkeep();
+  useNewRelease();
   return null;
 }

@@ -7,6 +7,7 @@ import type { FeedItem, FeedQuery } from '@domain/contract/feed';
 import { FeedCard } from '@/components/feed/FeedCard';
 import { ForumList } from '@/components/forums/ForumList';
 import { TabScreen } from '@/components/navigation/TabScreen';
+import { RoomSearchNote } from '@/components/profile/RoomSearchNote';
 import { Chips, FloatingButton, PagedList, Section } from '@/components/ui';
 import { useFeed } from '@/hooks/useFeed';
 import { useMe } from '@/hooks/useMe';
@@ -31,6 +32,7 @@ export default function FeedScreen() {
         header={
           <>
             <Chips label="Show" choices={filters} value={filter} onChange={setFilter} />
+            {filter === 'all' && <RoomSearchNote />}
             {filter === 'forums' && <ForumList />}
             {filter === 'forums' && <Section title="Newest threads" />}
           </>

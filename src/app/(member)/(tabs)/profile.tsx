@@ -1,10 +1,13 @@
 // The member's own account and choices.
 
 import { router } from 'expo-router';
-import { isStaff, roleNames } from '@domain/rules/roles';
+import { isStaff } from '@domain/rules/roles';
 import { TabScreen } from '@/components/navigation/TabScreen';
+import { PhotoControl } from '@/components/profile/PhotoControl';
+import { Portrait } from '@/components/profile/Portrait';
+import { PrivacySettings } from '@/components/profile/PrivacySettings';
 import { PushDeniedNotice, PushSettings } from '@/components/profile/PushSettings';
-import { Button, Byline, Card, Group, Row, Scroll } from '@/components/ui';
+import { Button, Group, Row, Scroll, Text } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { useSignOut } from '@/hooks/useSignOut';
 
@@ -15,9 +18,12 @@ export default function ProfileScreen() {
     <TabScreen title="Profile" overline={me.college.name}>
       <Scroll>
         <PushDeniedNotice />
-        <Card>
-          <Byline person={me} caption={`${roleNames[me.role]} · ${me.email}`} />
-        </Card>
+        <Portrait member={me}>
+          <Text color="secondary" centered>
+            {[me.email, me.department, me.room].filter(Boolean).join(' · ')}
+          </Text>
+          <PhotoControl />
+        </Portrait>
         {isStaff(me.role) && (
           <Group>
             <Row
@@ -28,6 +34,7 @@ export default function ProfileScreen() {
             />
           </Group>
         )}
+        <PrivacySettings />
         <PushSettings />
         <Button variant="danger" icon="log-out-outline" label="Sign out" onPress={signOut} />
       </Scroll>

@@ -1,0 +1,5 @@
+import { DocumentEditor } from '@/components/documents/DocumentEditor';
+
+export default function NewDocumentScreen() {
+  return <DocumentEditor />;
+}

@@ -1,0 +1,31 @@
+// A document in a list, and whether it is saved here.
+
+import { router } from 'expo-router';
+import type { DocumentSummary } from '@domain/contract/documents';
+import { Pill, Row } from '@/components/ui';
+import type { RowProps } from '@/components/ui/Row';
+import { useSavedCopy } from '@/hooks/useOpenDocument';
+import { editionOf, fileSize, sectionLabels } from '@/lib/document-labels';
+
+interface Props extends Pick<RowProps, 'onPress'> {
+  item: DocumentSummary;
+  /** Leaves out the Saved pill. */
+  plain?: boolean;
+}
+
+export function DocumentRow({ item, plain, onPress }: Props) {
+  const saved = useSavedCopy(item.id);
+  const { name, ...look } = sectionLabels[item.section];
+  const outOfDate = saved && saved.version < saved.latestVersion && (
+    <Pill label="Out of date" tone="warning" />
+  );
+  return (
+    <Row
+      {...look}
+      title={item.title}
+      caption={`${name}${item.fileSize ? ` · PDF, ${fileSize(item.fileSize)}` : ''}\n${editionOf(item)}`}
+      trailing={outOfDate || (saved && !plain ? <Pill label="Saved" tone="success" /> : undefined)}
+      onPress={onPress ?? (() => router.navigate(`/documents/${item.id}`))}
+    />
+  );
+}

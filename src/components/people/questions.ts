@@ -1,0 +1,18 @@
+import { ask } from '@/store/feedback.store';
+
+export const askAboutStanding = (who: string, active: boolean) =>
+  ask(
+    active
+      ? {
+          title: `Restore ${who}?`,
+          message: 'They can sign in again, with the role that they had.',
+          accept: 'Restore',
+        }
+      : {
+          title: `Deactivate ${who}?`,
+          message:
+            'They are signed out at once, and lose any future seats and bookings. You can restore their access later.',
+          accept: 'Deactivate',
+          destructive: true,
+        }
+  );

@@ -1,0 +1,31 @@
+// The service worker that keeps the web app on the device, and the move to a new release.
+
+const CHECK_EVERY_MS = 15 * 60 * 1000;
+
+let superseded = false;
+
+export function keepShellOffline() {
+  // Absent in some private windows.
+  const workers: ServiceWorkerContainer | undefined = navigator.serviceWorker;
+  if (!workers) return;
+  let { controller } = workers;
+  workers.addEventListener('controllerchange', () => {
+    superseded = controller !== null;
+    controller = workers.controller;
+  });
+
+  // It fails offline, and the next check tries again.
+  const check = () =>
+    void workers
+      .register('/service-worker.js')
+      .then(registration => registration.update())
+      .catch(() => {});
+  check();
+  setInterval(check, CHECK_EVERY_MS);
+  document.addEventListener('visibilitychange', () => document.hidden || check());
+}
+
+/** Does nothing until a new release has arrived. */
+export function openInNewRelease(href: string) {
+  if (superseded) location.assign(href);
+}
