@@ -42,7 +42,13 @@ export async function mountPdf(
   });
   // Forms are drawn but can't be filled in, since nothing here would keep the answers.
   const annotationMode = pdfjs.AnnotationMode.ENABLE;
-  const viewer = new PDFViewer({ container, eventBus, linkService, annotationMode });
+  const viewer = new PDFViewer({
+    container,
+    eventBus,
+    linkService,
+    annotationMode,
+    removePageBorders: true,
+  });
   let zoom = 1;
 
   function fit() {

@@ -6,8 +6,7 @@ import type { PdfPagesProps } from './PdfPages';
 const frame = {
   position: 'absolute',
   inset: 0,
-  overflow: 'auto',
-  scrollbarGutter: 'stable',
+  overflow: 'auto scroll',
 } as const;
 
 export function PdfPages(props: PdfPagesProps) {

@@ -39,9 +39,7 @@ function Outcome({
   report: { problems, added, changed, missing },
   applied,
 }: Pick<Props, 'report' | 'applied'>) {
-  const absent = missing.length
-    ? ` ${counted(missing.length, 'member is', 'members are')} missing from the file.`
-    : '';
+  const absent = missing.length ? ` The file leaves out ${counted(missing.length, 'member')}.` : '';
   if (problems.length) {
     return (
       <Notice

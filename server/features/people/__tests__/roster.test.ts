@@ -66,7 +66,7 @@ test("rosters as people save them give the clean file's result", async ({ admin 
     firstAndLast: split(['First name', 'Last name']),
     nameAndSurname: split(['Name', 'Surname']),
     decomposed: clean.normalize('NFD'),
-    letterCase: clean.replace('zoe@college', 'Zoe@College').replace('resident', 'Student'),
+    letterCase: clean.replace('zoe@college', 'Zoe@College').replace('resident', 'Ｓtudent.'),
     workbook: workbookOf({ Notes: [['Ask Helen']], Roster: [['Residents 2027'], [], ...table] }),
   };
   const expected = await added(clean);
@@ -109,7 +109,7 @@ test('a file that is unreadable, ambiguous or too large is refused with its caus
 });
 
 test('problems come by row number, and one is enough to import nobody', async ({ admin }) => {
-  const roster = `Roster\nname,email,role,room\nAl,al@college.example\n\nBo,bo@mail.example\n,cy@college.example\nDi,di@college.example,tutor\nAl,AL@college.example\nEd,ed.college.example\nFi,fi@college.example,,#N/A\nGus,gus@college.example,,East, 12`;
+  const roster = `Roster\nname,email,role,room\nAl,al@college.example\n\nBo,bo@mail.example\n,cy@college.example\nDi,di@college.example,tutor\nAl,AL@college.example\nEd,ed.college.example\nFi,fi@college.example,,#N/A\nGus,gus@college.example,,East, 12\nZo\uFFFD,zo@college.example`;
   const { problems } = await send(admin, roster);
   expect(problems.map(({ row, message }) => `${row} ${message}`)).toEqual(
     [
@@ -120,6 +120,7 @@ test('problems come by row number, and one is enough to import nobody', async ({
       /^9 “ed.college.example”/,
       /^10 .*#N\/A/,
       /^11 .*more cells/,
+      /^12 .*garbled/,
     ].map(words => expect.stringMatching(words))
   );
   expect(await refusal(apply(admin, roster))).toMatchObject({ status: 422, problems });

@@ -17,6 +17,11 @@ const roleSpellings: Record<Role, RegExp> = {
   admin: /^admin(istrator)?$/i,
 };
 
+function roleIn({ role: cell }: RosterRow) {
+  const typed = cell.normalize('NFKC').replace(/\.$/, '');
+  return roles.find(role => roleSpellings[role].test(typed));
+}
+
 const labels: Record<string, string> = {
   name: 'Name',
   email: 'Email',
@@ -32,7 +37,7 @@ function memberFrom(
   before?: RosterMember
 ): RosterMember | string {
   if (row.flaw) return row.flaw;
-  const role = roles.find(candidate => roleSpellings[candidate].test(row.role));
+  const role = roleIn(row);
   if (!role) return `${quoted(row.role)} isn't a role. Use one of: ${roles.join(', ')}.`;
 
   const { data, error } = enrolment.safeParse({
@@ -87,9 +92,9 @@ export function compareRoster(rows: RosterRow[], enrolled: Enrolled[], college: 
     }
   }
 
-  const listedRoles = roles.filter(role => rows.some(row => roleSpellings[role].test(row.role)));
+  const listedRoles = new Set(rows.map(roleIn));
   for (const [email, { id, active, before }] of accounts) {
-    if (active && listedRoles.includes(before.role) && !firstRows.has(email)) {
+    if (active && listedRoles.has(before.role) && !firstRows.has(email)) {
       report.missing.push({ ...before, id });
     }
   }

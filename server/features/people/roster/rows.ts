@@ -30,6 +30,8 @@ function flawOf(cells: string[], { positions, width }: Header) {
   const used = [...positions.values()].map(position => tidy(cells[position]));
   if (used.includes(DATE_CELL))
     return 'The spreadsheet turned a cell into a date. Format its column as text and type it again.';
+  if (used.some(cell => /[\p{Cc}\uFFFD]/u.test(cell)))
+    return 'This row holds a garbled character. Type it again.';
   const failed = used.find(cell => formulaError.test(cell));
   return failed && `A formula in this row gives ${failed}`;
 }

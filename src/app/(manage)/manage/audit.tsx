@@ -1,23 +1,27 @@
 // What staff have changed, newest first.
 
 import { useLocalSearchParams } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import type { AuditEntry } from '@domain/contract/audit';
-import { Avatar, IconSquare, PagedList, Row, Screen, Text } from '@/components/ui';
+import { Avatar, Column, IconSquare, Inline, PagedList, Screen, Text } from '@/components/ui';
 import { useAuditTrail } from '@/hooks/usePeople';
 import { dayAndTime } from '@/lib/dates';
+import { space } from '@/theme';
 
 const entryRow = ({ summary, actor, at }: AuditEntry) => (
-  <Row
-    leading={
-      actor ? (
-        <Avatar person={actor} />
-      ) : (
-        <IconSquare name="terminal-outline" tone="neutral" round />
-      )
-    }
-    title={summary}
-    caption={`${actor?.name ?? 'Server command'} · ${dayAndTime(at)}`}
-  />
+  <Inline gap="md" style={styles.entry}>
+    {actor ? (
+      <Avatar person={actor} />
+    ) : (
+      <IconSquare name="terminal-outline" tone="neutral" round />
+    )}
+    <Column fill gap="none">
+      <Text variant="label">{summary}</Text>
+      <Text variant="caption" color="muted">
+        {actor?.name ?? 'Server command'} · {dayAndTime(at)}
+      </Text>
+    </Column>
+  </Inline>
 );
 
 export default function AuditScreen() {
@@ -42,3 +46,7 @@ export default function AuditScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  entry: { paddingHorizontal: space.lg, paddingVertical: space.md },
+});
