@@ -7,7 +7,7 @@ import { ordinal, seatsLeft, type EventKind } from '@domain/rules/events';
 import { counted } from '@domain/rules/text';
 import type { PillProps } from '@/components/ui';
 import type { Tone } from '@/theme';
-import { dayOf, timeOf, today } from './dates';
+import { dayOf, today } from './dates';
 
 export const kindLooks: Record<EventKind, { label: string; tone: Tone }> = {
   event: { label: 'Event', tone: 'warning' },

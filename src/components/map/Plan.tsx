@@ -7,10 +7,10 @@ import { distanceInWords, planOf } from '@/lib/geography';
 import { radius, shadows, size, space, themedStyles } from '@/theme';
 import { iconOf, type MapProps, type Pin } from './pins';
 
-const PADDING = 16;
+const PADDING = 24;
 const GRID = 48;
 const DOT = 18;
-const LABEL_WIDTH = 120;
+const LABEL_WIDTH = 150;
 // With less room than this for each pin, names would cover each other.
 const AREA_FOR_A_LABEL = 20_000;
 
