@@ -1,9 +1,19 @@
 // Signs out, after asking.
 
+import { counted } from '@domain/rules/text';
 import { useParts } from '@/lib/parts';
 import { signOut } from '@/services/session.service';
+import { useDrafts } from '@/store/drafts.store';
 import { ask } from '@/store/feedback.store';
 import { useAccount } from '@/store/session.store';
+
+function whatWouldGo() {
+  const { expenses, request } = useDrafts.getState();
+  const unsent = expenses.length + (request ? 1 : 0);
+  return unsent
+    ? `You will lose ${counted(unsent, 'unsent draft')}, and what is saved on this device for offline use.`
+    : 'What is saved on this device for offline use will be removed.';
+}
 
 export function useSignOut() {
   const { pushGateway } = useParts();
@@ -11,7 +21,7 @@ export function useSignOut() {
   return async () => {
     const accepted = await ask({
       title: 'Sign out?',
-      message: 'What is saved on this device for offline use will be removed.',
+      message: whatWouldGo(),
       accept: 'Sign out',
       destructive: true,
     });

@@ -5,7 +5,7 @@ import { Group, Row, Section } from '@/components/ui';
 import { sectionGroups, useManageSections } from './sections';
 
 export function ManageMenu() {
-  const sections = useManageSections();
+  const sections = useManageSections().filter(section => !section.headline);
   return sectionGroups.map(group => {
     const members = sections.filter(section => section.group === group);
     if (!members.length) return null;

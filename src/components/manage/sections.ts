@@ -15,6 +15,8 @@ interface ManageSection extends Destination {
   title: string;
   tone: Tone;
   access?: Access;
+  /** Has a card at the top of the Manage home, in place of a row in the menu. */
+  headline?: true;
   /** The caption while there is nothing to count. */
   about: string;
   /** A key of some feature's `manageCounts`, and its caption. A queue's count is also a badge. */
@@ -26,6 +28,7 @@ const sections: ManageSection[] = [
     group: 'Queues',
     href: '/manage/requests',
     label: 'Requests',
+    headline: true,
     title: 'Service requests',
     icon: 'construct-outline',
     tone: 'warning',
@@ -36,6 +39,7 @@ const sections: ManageSection[] = [
     group: 'Queues',
     href: '/manage/cases',
     label: 'Cases',
+    headline: true,
     title: 'Support cases',
     icon: 'help-buoy-outline',
     tone: 'info',
@@ -46,6 +50,7 @@ const sections: ManageSection[] = [
     group: 'Queues',
     href: '/manage/expenses',
     label: 'Expenses',
+    headline: true,
     title: 'Expenses',
     icon: 'receipt-outline',
     tone: 'success',

@@ -1,14 +1,17 @@
+// The Services hub.
+
 import { TabScreen } from '@/components/navigation/TabScreen';
-import { Placeholder } from '@/components/ui';
+import { RecentRequests } from '@/components/requests/RecentRequests';
+import { ServiceTiles } from '@/components/services/ServiceTiles';
+import { Scroll } from '@/components/ui';
 
 export default function ServicesScreen() {
   return (
     <TabScreen title="Services" overline="How can we help?">
-      <Placeholder
-        icon="grid-outline"
-        title="No services"
-        message="The college has no services in the app."
-      />
+      <Scroll>
+        <ServiceTiles />
+        <RecentRequests />
+      </Scroll>
     </TabScreen>
   );
 }

@@ -1,0 +1,45 @@
+// Staff's next step with a claim: approve or reject it, or mark it paid.
+
+import type { Expense } from '@domain/contract/expenses';
+import { expenseActions } from '@domain/rules/expenses';
+import { Button, Card, Inline, TextField } from '@/components/ui';
+import { useEntryForm } from '@/hooks/useEntryForm';
+import { useClaimActions } from '@/hooks/useExpenses';
+import { toast } from '@/store/feedback.store';
+
+export function ClaimReview({ claim: { id, can } }: { claim: Expense }) {
+  const { decide } = useClaimActions(id);
+  const { control, reset, submitWith } = useEntryForm({ note: '', reference: '' });
+
+  const choose = (action: Parameters<typeof decide>[0]) =>
+    submitWith(async ({ note, reference }) => {
+      await decide(action, action === 'pay' ? reference : note);
+      reset();
+      toast(`Claim ${expenseActions[action].done}`);
+    });
+
+  if (can.pay) {
+    return (
+      <Card key="pay">
+        <TextField control={control} name="reference" label="Payment reference (optional)" />
+        <Button label="Mark paid" onPress={choose('pay')} />
+      </Card>
+    );
+  }
+  return (
+    can.approve && (
+      <Card>
+        <TextField
+          control={control}
+          name="note"
+          label="Note for the member"
+          hint="Needed if you reject the claim"
+        />
+        <Inline gap="md">
+          <Button fill variant="danger" label="Reject" onPress={choose('reject')} />
+          <Button fill label="Approve" onPress={choose('approve')} />
+        </Inline>
+      </Card>
+    )
+  );
+}
