@@ -115,7 +115,8 @@ export function usePages<Key extends ListKey>(
   );
   const query = useInfiniteQuery({
     ...shared,
-    queryFn: ({ pageParam }) => readFrom(pageParam),
+    // In an answer kept as JSON, the first page's missing cursor has become null.
+    queryFn: ({ pageParam }) => readFrom(pageParam ?? undefined),
     initialPageParam: undefined as unknown,
     getNextPageParam: page => page.nextCursor,
   });

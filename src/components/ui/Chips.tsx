@@ -1,7 +1,7 @@
 // One choice among a few, as a row of pills.
 
 import { ScrollView, View } from 'react-native';
-import { radius, size, space, themedStyles } from '@/theme';
+import { radius, size, space, themedStyles, useIsWide } from '@/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -20,14 +20,16 @@ interface Props<Value extends string> {
 
 export function Chips<Value extends string>({ label, choices, value, onChange }: Props<Value>) {
   const styles = useStyles();
+  // A mouse can't scroll sideways, so at a desk the chips wrap.
+  const wraps = useIsWide();
   return (
     <ScrollView
-      horizontal
+      horizontal={!wraps}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
     >
-      <View role="radiogroup" aria-label={label} style={styles.group}>
+      <View role="radiogroup" aria-label={label} style={[styles.group, wraps && styles.wrapping]}>
         {choices.map(choice => {
           const chosen = choice.value === value;
           return (
@@ -55,6 +57,7 @@ const useStyles = themedStyles(colors => ({
   // Reaches into the gutters, so that chips scroll out at the screen's edge.
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
   group: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg },
+  wrapping: { flexWrap: 'wrap', rowGap: 0, columnGap: space.xs },
   target: { minHeight: size.touch, justifyContent: 'center', borderRadius: radius.round },
   chip: {
     paddingHorizontal: 14,
