@@ -9,7 +9,7 @@ import type { SearchQuery } from '@domain/contract/queues';
 import type { Db } from '@server/platform/database/connection';
 import { highestId, keyset, lowestId } from '@server/platform/database/paging';
 import { arg, prepared } from '@server/platform/database/prepared';
-import { holdsEveryWord, searchForm } from '@server/platform/database/search';
+import { holdsEveryWord } from '@server/platform/database/search';
 import type { Call } from '@server/platform/scope';
 import { users } from '../accounts/tables';
 
@@ -33,7 +33,7 @@ export const notMine = (table: QueueTable) => ne(table.userId, arg('memberId'));
 
 /** Searches a record's words and its member's name, which needs `users` joined. */
 export function matchesSearch({ searchable }: QueueTable) {
-  const words = sql`(${searchable} || ' ' || ${searchForm(users.name)})`;
+  const words = sql`(${searchable} || ' ' || ${users.sortName})`;
   return sql`(${arg('q')} = '' or ${holdsEveryWord(words, arg('q'))})`;
 }
 

@@ -2,14 +2,12 @@
 
 import { and, sql } from 'drizzle-orm';
 import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { z } from 'zod';
-import { id, optionalText } from '@domain/contract/fields';
 import type { SearchQuery } from '@domain/contract/queues';
-import { limits } from '@domain/rules/limits';
 import { isStaff } from '@domain/rules/roles';
-import { keyset, lowestId, pageLimit } from '@server/platform/database/paging';
+import { pageLimit } from '@server/platform/database/paging';
 import { arg, prepared } from '@server/platform/database/prepared';
-import { holdsEveryWord, searchForm } from '@server/platform/database/search';
+import { holdsEveryWord } from '@server/platform/database/search';
+import { bestFirst } from '@server/platform/database/word-search';
 import type { StandingChange } from '@server/platform/feature';
 import type { Call, SystemTx } from '@server/platform/scope';
 import { personColumns, presentPerson } from '../accounts/person';
@@ -42,30 +40,30 @@ export const stopFollowing = (
     .set({ replierIds: sql`array_remove(${table.replierIds}, ${memberId})` })
     .where(sql`${memberId} = any(${table.replierIds})`);
 
-const byName = keyset(z.object({ name: optionalText(limits.name), id }), {
-  name: '',
-  id: lowestId,
-});
-
 const selectPage = prepared(db =>
   db
-    .select(personColumns(users))
+    .select({ ...personColumns(users), sortName: users.sortName })
     .from(users)
     .where(
       and(
         onStaff,
         sql`(${users.directoryVisible} or ${arg('seesUnlisted')})`,
-        sql`(${arg('q')} = '' or ${holdsEveryWord(searchForm(users.name), arg('q'))})`,
-        sql`(${users.name}, ${users.id}) > (${arg('name')}, ${arg('id')})`
+        sql`(${arg('q')} = '' or ${holdsEveryWord(users.sortName, arg('q'))})`,
+        bestFirst.afterName(users.sortName, users.id)
       )
     )
-    .orderBy(users.name, users.id)
+    .orderBy(users.sortName, users.id)
     .limit(pageLimit)
 );
 
 /** As in the directory, residents don't find those who have chosen to be unlisted. */
 export async function listStaff({ db, member }: Call, query: SearchQuery) {
   const seesUnlisted = isStaff(member.role);
-  const rows = await selectPage(db, { q: query.q, seesUnlisted, ...byName.args(query) });
-  return byName.page(rows, query, row => ({ name: row.name, id: row.id }), presentPerson);
+  const rows = await selectPage(db, { q: query.q, seesUnlisted, ...bestFirst.args(query) });
+  return bestFirst.page(
+    rows,
+    query,
+    row => ({ rank: 0, name: row.sortName, id: row.id }),
+    presentPerson
+  );
 }
