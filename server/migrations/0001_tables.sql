@@ -41,6 +41,7 @@ CREATE TABLE "users" (
 	"notify_prefs" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
 	"first_sign_in_at" timestamp (3) with time zone,
+	"was_staff" boolean DEFAULT false NOT NULL,
 	"retired_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"sort_name" text GENERATED ALWAYS AS (search_form(name)) STORED NOT NULL,
@@ -480,8 +481,8 @@ CREATE UNIQUE INDEX "users_email" ON "users" USING btree ("email") WHERE "users"
 CREATE INDEX "users_by_name" ON "users" USING btree ("sort_name","id");--> statement-breakpoint
 CREATE INDEX "users_search" ON "users" USING gin ("search_keys") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "audit_entries_order" ON "audit_entries" USING btree ("at","id");--> statement-breakpoint
-CREATE INDEX "audit_entries_actor" ON "audit_entries" USING btree ("actor_id");--> statement-breakpoint
-CREATE INDEX "audit_entries_record" ON "audit_entries" USING btree ("record_id");--> statement-breakpoint
+CREATE INDEX "audit_entries_actor" ON "audit_entries" USING btree ("actor_id","at","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_record" ON "audit_entries" USING btree ("record_id","at","id");--> statement-breakpoint
 CREATE INDEX "case_messages_thread" ON "case_messages" USING btree ("case_id","position");--> statement-breakpoint
 CREATE INDEX "cases_mine" ON "cases" USING btree ("user_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "cases_by_state" ON "cases" USING btree ("state","waiting_since","id");--> statement-breakpoint

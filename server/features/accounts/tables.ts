@@ -38,6 +38,8 @@ export const users = pgTable(
     notifyPrefs: jsonb().$type<Partial<NotifyPrefs>>().notNull().default({}),
     active: boolean().notNull().default(true),
     firstSignInAt: instant(),
+    /** Whether an earlier role was a staff one. */
+    wasStaff: boolean().notNull().default(false),
     /** A retired account never opens again, and its address can be enrolled anew. */
     retiredAt: instant(),
     createdAt: instant().notNull().defaultNow(),

@@ -1,4 +1,4 @@
-import { and, desc, eq, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql, type Column, type SQL } from 'drizzle-orm';
 import type { AuditEntry } from '@domain/contract/audit';
 import type { PageQuery } from '@domain/contract/fields';
 import { newestFirst, pageLimit } from '@server/platform/database/paging';
@@ -22,7 +22,15 @@ const pageWhere = (which?: SQL) =>
   );
 
 const selectAll = pageWhere();
-const selectForMember = pageWhere(or(eq(actorId, arg('memberId')), eq(recordId, arg('memberId'))));
+
+// A page from each index. With a plain OR, the planner walks the whole trail for a quiet member.
+const pageOfIds = (column: Column) =>
+  sql`array(select ${id} from ${auditEntries}
+    where ${column} = ${arg('memberId')} and ${newestFirst.after(at, id)}
+    order by ${at} desc, ${id} desc limit ${pageLimit})`;
+const selectForMember = pageWhere(
+  sql`${id} = any(${pageOfIds(actorId)} || ${pageOfIds(recordId)})`
+);
 
 const presentEntry = (row: RowOf<typeof selectAll>): AuditEntry => ({
   ...row,

@@ -15,7 +15,7 @@ export const auditEntries = pgTable(
   },
   table => [
     index('audit_entries_order').on(table.at, table.id),
-    index('audit_entries_actor').on(table.actorId),
-    index('audit_entries_record').on(table.recordId),
+    index('audit_entries_actor').on(table.actorId, table.at, table.id),
+    index('audit_entries_record').on(table.recordId, table.at, table.id),
   ]
 );

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { DocumentInput } from '@domain/contract/documents';
 import { contentProblem, withContent } from '@domain/rules/documents';
-import { only } from '@server/platform/database/prepared';
+import { arg, prepared } from '@server/platform/database/prepared';
 import { found, invalid } from '@server/platform/http/refusal';
 import { plainTextOf } from '@server/platform/markdown';
 import type { Tx } from '@server/platform/scope';
@@ -10,6 +10,15 @@ import { attachFiles, detachFiles } from '../files/attachments';
 import { documents } from './tables';
 
 type Content = Parameters<typeof withContent>[0];
+
+const lockDocument = prepared(db => {
+  const { id, title, fileId, body, version } = documents;
+  return db
+    .select({ title, fileId, body, version })
+    .from(documents)
+    .where(eq(id, arg('id')))
+    .for('update');
+});
 
 /** PostgreSQL can't index a word of over 2 kB, so long runs are broken up. */
 const wordsOf = (body: string) => plainTextOf(body).replace(/\S{100}/gu, '$& ');
@@ -45,21 +54,15 @@ export async function createDocument(tx: Tx, input: DocumentInput) {
 }
 
 export async function changeDocument(tx: Tx, id: string, change: Partial<DocumentInput>) {
-  const { title, fileId, body, version } = documents;
-  const thisOne = eq(documents.id, id);
-  const before = found(
-    await tx.db.select({ fileId, body, version }).from(documents).where(thisOne).for('update'),
-    'document'
-  );
-  const content = await replaceContent(tx, id, before, change);
-  const after = only(
-    await tx.db
-      .update(documents)
-      .set({ ...change, ...content })
-      .where(thisOne)
-      .returning({ title })
-  );
-  await record(tx, content.version > before.version ? 'Replaced' : 'Edited', id, after.title);
+  const before = found(await lockDocument(tx.db, { id }), 'document');
+  const { title = before.title, section } = change;
+  const replaced = withContent(before, change).version > before.version;
+  const content = replaced && (await replaceContent(tx, id, before, change));
+  await tx.db
+    .update(documents)
+    .set({ title, section, updatedAt: tx.now, ...content })
+    .where(eq(documents.id, id));
+  await record(tx, replaced ? 'Replaced' : 'Edited', id, title);
   return id;
 }
 

@@ -1,6 +1,6 @@
 import { and, eq, ne } from 'drizzle-orm';
 import type { Enrolment, UserChange } from '@domain/contract/people';
-import { roleNames } from '@domain/rules/roles';
+import { isStaff, roleNames } from '@domain/rules/roles';
 import { onBreach } from '@server/platform/database/faults';
 import { arg, prepared } from '@server/platform/database/prepared';
 import type { Feature } from '@server/platform/feature';
@@ -34,6 +34,7 @@ const updateUser = prepared(db =>
       department: arg('department'),
       directoryVisible: arg('directoryVisible'),
       active: arg('active'),
+      wasStaff: arg('wasStaff'),
     })
     .where(eq(users.id, arg('id')))
 );
@@ -61,7 +62,7 @@ async function checkChange(tx: Tx, before: Account, after: Account) {
   if (!can.edit) throw conflict('retired', 'This account is retired. Enrol a new one instead.');
   if (after.email !== before.email) {
     const message =
-      "They have signed in, so their address follows the college's login. To give an address to someone else, retire this account.";
+      "Only a resident's address can be corrected, and only before they sign in. Retire this account and enrol a new one.";
     if (!can.changeEmail) throw conflict('address_fixed', message, { fields: { email: message } });
     checkAddress(tx, after.email);
   }
@@ -89,7 +90,8 @@ export async function changeUser(tx: Tx, features: Feature[], id: string, change
   if (change.role || change.active !== undefined) await lockRoster(tx);
   const before = found(await lockUser(tx.db, { id }), 'member');
   const { room, department, ...rest } = { ...before, ...change };
-  const after = { ...rest, room: room || null, department: department || null };
+  const wasStaff = before.wasStaff || isStaff(before.role);
+  const after = { ...rest, wasStaff, room: room || null, department: department || null };
   await checkChange(tx, before, after);
   await updateUser(tx.db, after).catch(onBreach('users_email', addressTaken));
   await auditChange(tx, before, after);

@@ -1,9 +1,13 @@
-import type { users } from '../accounts/tables';
+import { isStaff } from '@domain/rules/roles';
+import type { Account } from '../accounts/tables';
 
-type Account = Pick<typeof users.$inferSelect, 'retiredAt' | 'firstSignInAt'>;
+type History = Pick<Account, 'retiredAt' | 'firstSignInAt' | 'role' | 'wasStaff'>;
 
-/** Once an account has been used, a new address could hand what it holds to another login. */
-export const accountPermissions = ({ retiredAt, firstSignInAt }: Account) => ({
+/**
+ * A new address hands an account to another login, so it must hold nothing. A staff account can
+ * hold something before its first sign-in: a case may name it as a reader.
+ */
+export const accountPermissions = ({ retiredAt, firstSignInAt, role, wasStaff }: History) => ({
   edit: !retiredAt,
-  changeEmail: !retiredAt && !firstSignInAt,
+  changeEmail: !retiredAt && !firstSignInAt && !isStaff(role) && !wasStaff,
 });

@@ -19,6 +19,7 @@ const userColumns = {
   active: users.active,
   retiredAt: users.retiredAt,
   firstSignInAt: users.firstSignInAt,
+  wasStaff: users.wasStaff,
 };
 
 const findUsers = memberFinder(

@@ -109,5 +109,5 @@ export function PdfReader({ uri }: { uri: string }) {
 
 const useStyles = themedStyles(colors => ({
   desk: { flex: 1, backgroundColor: colors.line },
-  pages: { flex: 1, width: '100%', maxWidth: size.wideScreen, alignSelf: 'center' },
+  pages: { flex: 1, width: '100%', maxWidth: size.readingColumn, alignSelf: 'center' },
 }));

@@ -111,3 +111,15 @@ test('only admins read the audit trail, newest first', async ({
     (await admin.call('GET /audit', { query: { memberId: neighbour.id } })).items
   ).toMatchObject([promotion]);
 });
+
+test("a staff account's address never moves, since a case may name it as a reader", async ({
+  admin,
+}) => {
+  const zoe = await enrol(admin, 'zoe@college.example');
+  for (const role of ['staff', 'resident']) {
+    await change(admin, zoe, { role });
+    expect((await refusal(change(admin, zoe, { email: 'mine@college.example' }))).code).toBe(
+      'address_fixed'
+    );
+  }
+});
