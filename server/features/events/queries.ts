@@ -8,6 +8,7 @@ import {
   type SignupState,
 } from '@domain/rules/events';
 import type { Db } from '@server/platform/database/connection';
+import { isoText, jsonOf } from '@server/platform/database/json';
 import { oldestFirst, pageLimit } from '@server/platform/database/paging';
 import { arg, only, prepared, type RowOf } from '@server/platform/database/prepared';
 import { found } from '@server/platform/http/refusal';
@@ -20,7 +21,7 @@ const { revision: _revision, ...eventColumns } = getTableColumns(events);
 export const isHeld = ne(signups.state, sql`'cancelled'`);
 
 /** A sign-up's place on its waitlist. Only for a select with a join, where Drizzle names tables. */
-export function waitlistPosition(db: Db) {
+function waitlistPosition(db: Db) {
   const ahead = alias(signups, 'ahead');
   const counting = db
     .select({ count: count() })
@@ -47,10 +48,15 @@ export const signupColumns = (db: Db) => ({
 const withMySignup = (db: Db) =>
   db
     .select({
-      ...eventColumns,
-      placeName: places.name,
-      mySignup: { state: signups.state },
-      myPosition: waitlistPosition(db),
+      event: jsonOf({
+        ...eventColumns,
+        startsAt: isoText(events.startsAt),
+        endsAt: isoText(events.endsAt),
+        placeName: sql<string | null>`${places.name}`,
+        mySignup: sql<CollegeEvent['mySignup']>`case when ${signups.id} is not null
+        then ${jsonOf({ state: signups.state })} end`,
+        myPosition: waitlistPosition(db),
+      }),
     })
     .from(events)
     .leftJoin(places, eq(places.id, events.placeId))
@@ -87,12 +93,8 @@ const selectSignup = prepared(db =>
     .where(eq(signups.id, arg('id')))
 );
 
-const present = ({ member, now }: Call, row: RowOf<typeof selectEvent>): CollegeEvent => ({
-  ...row,
-  startsAt: row.startsAt.toISOString(),
-  endsAt: row.endsAt.toISOString(),
-  can: eventAbilities(member.role, row, row.mySignup, now),
-});
+const present = ({ member, now }: Call, { event }: RowOf<typeof selectEvent>): CollegeEvent =>
+  Object.assign(event, { can: eventAbilities(member.role, event, event.mySignup, now) });
 
 export async function loadEvent(call: Call, id: string) {
   return present(
@@ -113,7 +115,7 @@ export async function listEvents(call: Call, query: EventQuery) {
   return oldestFirst.page(
     rows,
     query,
-    row => ({ at: row.startsAt, id: row.id }),
+    ({ event }) => ({ at: new Date(event.startsAt), id: event.id }),
     row => present(call, row)
   );
 }
@@ -121,9 +123,9 @@ export async function listEvents(call: Call, query: EventQuery) {
 export async function loadSeries(call: Call, eventId: string): Promise<Series> {
   const { seriesId } = await loadEvent(call, eventId);
   const sessions = await selectSeries(call.db, { seriesId, memberId: call.member.id });
-  const open = sessions.filter(session => !signupProblem(session, call.now));
+  const open = sessions.filter(({ event }) => !signupProblem(event, call.now));
   const mine = (state: SignupState) =>
-    open.filter(({ mySignup }) => mySignup?.state === state).length;
+    open.filter(({ event }) => event.mySignup?.state === state).length;
   return { remaining: open.length, confirmed: mine('confirmed'), waitlisted: mine('waitlisted') };
 }
 
