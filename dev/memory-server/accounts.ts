@@ -27,6 +27,7 @@ export function accountsInMemory() {
     'GET /health': () => ({ status: 'ok' }),
     'GET /college': () => college,
     'GET /manage/counts': () => manageCounts,
+    'GET /manage/push': () => ({ isSetUp: true, outages: [] }),
     'DELETE /auth/session': ({ member }) =>
       pushTokens.forEach((owner, token) => owner === member.id && pushTokens.delete(token)),
     'GET /me': ({ member }) => member,

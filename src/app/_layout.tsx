@@ -13,7 +13,8 @@ import {
 import { useEffect } from 'react';
 import { DeadEnd } from '@/components/navigation/DeadEnd';
 import { WhileSignedIn } from '@/components/navigation/WhileSignedIn';
-import { DialogHost, ToastHost } from '@/components/ui';
+import { RollCallBanner } from '@/components/roll-call/RollCallBanner';
+import { DialogHost, PageBanner, ToastHost } from '@/components/ui';
 import { useStartup } from '@/hooks/useStartup';
 import { useSession } from '@/store/session.store';
 import { usePalette } from '@/theme';
@@ -51,7 +52,9 @@ export default function RootLayout() {
       <ThemeProvider
         value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
       >
-        <Stack screenOptions={{ headerShown: false }} />
+        <PageBanner value={token && <RollCallBanner />}>
+          <Stack screenOptions={{ headerShown: false }} />
+        </PageBanner>
       </ThemeProvider>
       {token && <WhileSignedIn key={token} />}
       <DialogHost />

@@ -5,6 +5,7 @@ import { Refused } from '@/lib/failure';
 import { useDrafts } from '@/store/drafts.store';
 import { eraseOtherMembers, setStorageOwner } from '@/store/member-storage';
 import { useOfflineAnswers } from '@/store/offline.store';
+import { useRollCallPrompt } from '@/store/roll-call.store';
 import { useSavedDocuments } from '@/store/saved-documents.store';
 import { useAccount, useSession } from '@/store/session.store';
 import { callRoute } from './api.service';
@@ -17,7 +18,13 @@ const TOKEN = 'verandah.token';
 /** A token that was signed out of here before the server could be told. */
 const UNREVOKED_TOKEN = 'verandah.unrevoked';
 
-const memberStores = [useAccount, useOfflineAnswers, useDrafts, useSavedDocuments];
+const memberStores = [
+  useAccount,
+  useOfflineAnswers,
+  useDrafts,
+  useSavedDocuments,
+  useRollCallPrompt,
+];
 
 async function loadMemberStores(token: string) {
   setStorageOwner(token.split('.')[0] ?? null);

@@ -7,6 +7,7 @@ import { BookingSheet } from '@/components/counselling/BookingSheet';
 import { lengthAndPlace } from '@/components/counselling/meeting';
 import { MyAppointments } from '@/components/counselling/MyAppointments';
 import { SlotList } from '@/components/counselling/SlotList';
+import { UrgentHelpNotice } from '@/components/safety/EmergencyContacts';
 import { Avatar, Notice, Row, Screen, Section } from '@/components/ui';
 import { useMyAppointments, useOpenSlots } from '@/hooks/useCounselling';
 import { timeOf } from '@/lib/dates';
@@ -27,6 +28,7 @@ export default function CounsellingScreen() {
               icon="lock-closed-outline"
               message="Only you and your counsellor can see an appointment. Other staff can't, and nor can administrators."
             />
+            <UrgentHelpNotice />
             <MyAppointments read={mine} />
             <Section title="Open slots" />
             {mine.coming.length >= MOST_FUTURE_BOOKINGS && <Notice message={bookingLimitReached} />}

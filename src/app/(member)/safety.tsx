@@ -1,6 +1,8 @@
 // What to do in an emergency. All of it opens offline.
 
 import { ShelfList } from '@/components/documents/ShelfList';
+import { EmergencyContacts } from '@/components/safety/EmergencyContacts';
+import { OnDutyNow } from '@/components/safety/OnDutyNow';
 import { Screen, Section, Text } from '@/components/ui';
 import { shelves } from '@/lib/document-labels';
 
@@ -10,9 +12,15 @@ export default function SafetyScreen() {
       <ShelfList
         shelf={shelves.safety}
         header={
-          <Section title="Safety documents">
-            <Text color="secondary">These save themselves, so they open without a connection.</Text>
-          </Section>
+          <>
+            <OnDutyNow />
+            <EmergencyContacts />
+            <Section title="Safety documents">
+              <Text color="secondary">
+                These save themselves, so they open without a connection.
+              </Text>
+            </Section>
+          </>
         }
       />
     </Screen>

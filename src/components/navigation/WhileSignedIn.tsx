@@ -1,5 +1,6 @@
 // What runs for as long as someone is signed in, whichever screen shows.
 
+import { useEmergency } from '@/hooks/useDuty';
 import { useReadOnVisit } from '@/hooks/useInbox';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useAccountRefresh } from '@/hooks/useMe';
@@ -14,5 +15,7 @@ export function WhileSignedIn() {
   useReadOnVisit();
   useSavedDocumentUpkeep();
   useNewRelease();
+  // So that the numbers are on the device before anyone needs them.
+  useEmergency();
   return null;
 }

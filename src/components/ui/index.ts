@@ -8,6 +8,7 @@ export { Chips, type Choice } from './Chips';
 export { DateTimeField } from './DateTimeField';
 export { DialogHost } from './DialogHost';
 export { Field, type FieldProps } from './Field';
+export { FieldPair } from './FieldPair';
 export { FloatingButton } from './FloatingButton';
 export { Gradient } from './Gradient';
 export { Icon, IconSquare, type IconName } from './Icon';

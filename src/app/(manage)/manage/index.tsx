@@ -2,6 +2,7 @@
 
 import { useState } from 'react';
 import { ManageMenu } from '@/components/manage/ManageMenu';
+import { PushHealthNotice } from '@/components/manage/PushHealthNotice';
 import { RequestsChart } from '@/components/manage/RequestsChart';
 import { WaitingCounts } from '@/components/manage/WaitingCounts';
 import { WaitingLongest } from '@/components/manage/WaitingLongest';
@@ -13,6 +14,7 @@ export default function ManageScreen() {
   return (
     <Screen title="Manage" parent="/profile">
       <Scroll>
+        <PushHealthNotice />
         <WaitingCounts />
         <WaitingLongest />
         <RequestsChart />

@@ -5,6 +5,7 @@ import { useWatch } from 'react-hook-form';
 import type { Person } from '@domain/contract/fields';
 import { idsOf, ReadersField } from '@/components/cases/ReadersField';
 import { ReadersNotice } from '@/components/cases/ReadersNotice';
+import { UrgentHelpNotice } from '@/components/safety/EmergencyContacts';
 import { Button, Screen, Scroll, TextField } from '@/components/ui';
 import { useOpenCase } from '@/hooks/useCases';
 import { useEntryForm } from '@/hooks/useEntryForm';
@@ -34,6 +35,7 @@ export default function NewCaseScreen() {
       }
     >
       <Scroll>
+        <UrgentHelpNotice />
         <TextField control={control} name="subject" label="Subject" />
         <TextField control={control} name="body" label="Message" multiline />
         <ReadersField control={control} name="readerIds" label="Who can read it" />

@@ -1,0 +1,95 @@
+// A roll call's live board.
+
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import type { RollCallBoard, RollCallEntry } from '@domain/contract/roll-calls';
+import { answerNames, rollCallAnswers } from '@domain/rules/roll-calls';
+import { answerLooks } from '@/components/roll-call/answers';
+import { BoardSummary } from '@/components/roll-call/BoardSummary';
+import { EntryRow } from '@/components/roll-call/EntryRow';
+import { ActionSheet, Button, Inline, PagedList, Screen, SearchBox } from '@/components/ui';
+import { exportFrom } from '@/hooks/useFiles';
+import { useRollCallActions, useRollCallBoard, useRollCallEntries } from '@/hooks/useRollCalls';
+import { dayOf } from '@/lib/dates';
+import { ask, toast } from '@/store/feedback.store';
+
+function RunningActions({ id, counts }: RollCallBoard) {
+  const { remind, end } = useRollCallActions(id);
+  async function confirmEnd() {
+    const message = `Needing help: ${counts.needHelp}. Not heard from: ${counts.unanswered}. Nobody can answer once it has ended.`;
+    if (await ask({ title: 'End this roll call?', message, accept: 'End it', destructive: true }))
+      await end();
+  }
+  return (
+    <Inline gap="md">
+      <Button
+        fill
+        label={`Remind ${counts.unanswered}`}
+        disabled={!counts.unanswered}
+        onPress={() => remind().then(() => toast('Reminder sent'))}
+      />
+      <Button fill variant="danger" label="End roll call" onPress={confirmEnd} />
+    </Inline>
+  );
+}
+
+export default function RollCallBoardScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const board = useRollCallBoard(id).data;
+  const { answerFor } = useRollCallActions(id);
+  const [words, setWords] = useState('');
+  const [chosen, setChosen] = useState<RollCallEntry>();
+  const running = board && !board.endedAt;
+
+  return (
+    <Screen
+      title={board?.endedAt ? 'Roll call (ended)' : 'Roll call'}
+      parent="/manage/roll-calls"
+      actions={[
+        board && {
+          label: 'Export the list',
+          icon: 'download-outline',
+          onPress: () =>
+            exportFrom(
+              'GET /roll-calls/:id/export',
+              { params: { id } },
+              `roll-call-${dayOf(board.startedAt)}.csv`
+            ),
+        },
+      ]}
+      footer={running && <RunningActions {...board} />}
+    >
+      <PagedList
+        grouped
+        read={useRollCallEntries(id, words)}
+        header={
+          board && (
+            <>
+              <BoardSummary board={board} />
+              <SearchBox label="Find a name or room" onSearch={setWords} />
+            </>
+          )
+        }
+        renderItem={entry => (
+          <EntryRow entry={entry} onPress={running ? () => setChosen(entry) : undefined} />
+        )}
+        empty={{
+          icon: 'people-outline',
+          title: 'Nobody found',
+          message: 'The list holds residents, and staff with a room.',
+        }}
+      />
+      {chosen && (
+        <ActionSheet
+          title={`Answer for ${chosen.name}`}
+          onClose={() => setChosen(undefined)}
+          actions={rollCallAnswers.map(answer => ({
+            ...answerLooks[answer],
+            label: answerNames[answer],
+            run: () => answerFor(chosen.id, answer),
+          }))}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+// Adds, changes or removes an emergency contact.
+
+import type { EmergencyContact } from '@domain/contract/duty';
+import { Button, Sheet, TextField } from '@/components/ui';
+import { useContactActions } from '@/hooks/useDuty';
+import { useEntryForm } from '@/hooks/useEntryForm';
+import { ask } from '@/store/feedback.store';
+
+export function ContactSheet({
+  contact,
+  onClose,
+}: {
+  contact?: EmergencyContact;
+  onClose: () => void;
+}) {
+  const { save, remove } = useContactActions();
+  const { name = '', phone = '', note = '' } = contact ?? {};
+  const { control, isDirty, submitWith } = useEntryForm({ name, phone, note });
+
+  async function confirmRemove(id: string) {
+    if (
+      !(await ask({
+        title: `Remove ${name}?`,
+        message: 'Members will no longer see this number.',
+        accept: 'Remove',
+        destructive: true,
+      }))
+    )
+      return;
+    await remove(id);
+    onClose();
+  }
+
+  return (
+    <Sheet title={contact ? 'Edit contact' : 'New contact'} onClose={onClose} unsaved={isDirty}>
+      <TextField control={control} name="name" label="Name" />
+      <TextField control={control} name="phone" label="Phone" inputMode="tel" />
+      <TextField control={control} name="note" label="When to call (optional)" />
+      <Button
+        label="Save contact"
+        onPress={submitWith(values => save(contact?.id, values).then(onClose))}
+      />
+      {contact && (
+        <Button variant="danger" label="Remove contact" onPress={() => confirmRemove(contact.id)} />
+      )}
+    </Sheet>
+  );
+}
