@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
-import { pdfOfSize, picture } from '@server/features/files/__tests__/samples';
+import { picture } from '@server/features/files/__tests__/samples';
 import { actOn, queueOf, submitExpense } from '@server/features/queues/__tests__/matters';
+import { drawPdf } from '../dev/demo/pdf';
 import { button, chooseFiles, field, test, text } from './college';
 
 test('Acceptance check 8: a draft needs a receipt, and then raises the pending total', async ({
@@ -57,7 +58,8 @@ test('a bad amount and date get their reasons, and a receipt may be a PDF', asyn
   college,
 }) => {
   const page = await open('resident', '/expenses/new');
-  const pdf = { name: 'bus.pdf', mimeType: 'application/pdf', buffer: pdfOfSize() };
+  const buffer = Buffer.from(drawPdf('Tax invoice', [{ heading: 'Bus', paragraphs: [] }]));
+  const pdf = { name: 'bus.pdf', mimeType: 'application/pdf', buffer };
   await chooseFiles(button(page, 'PDF'), pdf);
   await expect(text(page, 'bus.pdf')).toBeVisible();
   await field(page, 'Date').fill('2999-01-01');
@@ -70,7 +72,8 @@ test('a bad amount and date get their reasons, and a receipt may be a PDF', asyn
   await field(page, 'Date').fill('2026-03-01');
   await field(page, 'Amount').fill('12.50');
   await button(page, 'Submit').click();
-  await expect(text(page, 'Submitted')).toBeVisible();
+  await text(page, 'Submitted').click();
+  await expect(text(page, 'Page 1 of 1')).toBeVisible();
   expect(await queueOf(await college.member('staff'), 'expenses')).toMatchObject([
     { date: '2026-03-01', amountCents: 1250, description: 'Bus' },
   ]);

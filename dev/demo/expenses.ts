@@ -1,5 +1,7 @@
 import type { ExpenseCategory } from '@domain/rules/expenses';
 import { dollars } from '@domain/rules/money';
+import type { Member } from '../server/dev-server';
+import { drawPdf } from './pdf';
 import { uploadDrawing } from './pictures';
 import type { CastName, Stage } from './stage';
 
@@ -29,11 +31,19 @@ const receiptFor = (item: string, cents: number, date: string) =>
   <text x="600" y="650">Includes GST ${dollars(cents / 11)}</text></g>
   <path d="M300 270h600M300 450h600" stroke="#333" stroke-width="3" stroke-dasharray="12"/>`;
 
+async function uploadInvoice(member: Member, heading: string, cents: number) {
+  const bytes = drawPdf('Tax invoice', [{ heading, paragraphs: [`Total ${dollars(cents)}`] }]);
+  return (await member.call('POST /files', { file: { bytes, name: 'invoice.pdf' } })).id;
+}
+
 export async function seedExpenses({ cast, day, rewind }: Stage) {
   for (const [who, days, amountCents, category, description, decisions] of claims) {
     const date = day(-days - 1);
     rewind({ days });
-    const receiptId = await uploadDrawing(cast[who], receiptFor(description, amountCents, date));
+    const receiptId =
+      category === 'other'
+        ? await uploadInvoice(cast[who], description, amountCents)
+        : await uploadDrawing(cast[who], receiptFor(description, amountCents, date));
     const { id } = await cast[who].call('POST /expenses', {
       body: { date, amountCents, category, description, receiptId },
     });

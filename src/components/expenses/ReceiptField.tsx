@@ -3,7 +3,7 @@
 import { useController, type Control } from 'react-hook-form';
 import { AddTile, Field, Group, IconButton, Inline, Row, ZoomablePhoto } from '@/components/ui';
 import type { ReceiptSource } from '@/hooks/useExpenseForm';
-import { useReceiptUrl } from '@/hooks/useReceiptUrl';
+import { useReceiptUrl } from '@/hooks/useReceipts';
 import type { DraftReceipt, ExpenseValues } from '@/store/drafts.store';
 
 function Attached({ receipt, onRemove }: { receipt: DraftReceipt; onRemove: () => void }) {
