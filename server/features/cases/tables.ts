@@ -2,8 +2,8 @@ import { sql } from 'drizzle-orm';
 import { boolean, check, index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { caseStates } from '@domain/rules/cases';
 import { instant } from '@server/platform/database/columns';
-import { searchForm } from '@server/platform/database/search';
 import { memberId } from '../accounts/tables';
+import { searchKeysFor } from '../queues/search';
 import { lineColumns, matterColumns } from '../queues/tables';
 
 export const caseState = pgEnum('case_state', caseStates);
@@ -13,7 +13,7 @@ export const cases = pgTable(
   {
     ...matterColumns(),
     subject: text().notNull(),
-    searchable: text().generatedAlwaysAs(searchForm(sql`subject`)),
+    searchKeys: searchKeysFor(sql`subject`),
     state: caseState().notNull().default('open'),
     /** Null means all staff. */
     readerIds: uuid().array(),
@@ -30,6 +30,7 @@ export const cases = pgTable(
     index('cases_queue')
       .on(table.waitingSince, table.id)
       .where(sql`${table.state} <> 'resolved'`),
+    index('cases_search').using('gin', table.searchKeys).with({ gin_pending_list_limit: 64 }),
     check('cases_readers', sql`cardinality(${table.readerIds}) > 0`),
   ]
 );

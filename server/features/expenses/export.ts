@@ -5,7 +5,7 @@ import type { ExpenseFilter } from '@domain/contract/expenses';
 import { dayIn } from '@domain/rules/college-time';
 import { csvAnswer } from '@server/platform/http/csv';
 import type { Call } from '@server/platform/scope';
-import { matchesSearch } from '../queues/queue';
+import { matchesSearch } from '../queues/search';
 import { details, views } from './queries';
 import { expenses } from './tables';
 
@@ -14,7 +14,7 @@ export async function exportExpenses(
   { filter, q }: { filter: ExpenseFilter; q: string }
 ) {
   const claims = await details(db)
-    .where(and(views[filter].where, matchesSearch(expenses)))
+    .where(and(views[filter].where, q ? matchesSearch(expenses) : undefined))
     .orderBy(expenses.submittedAt, expenses.id)
     .execute({ q });
   const dayOf = (instant: Date | null) => instant && dayIn(college.timeZone, instant);

@@ -19,7 +19,7 @@ import { expenses, isPending } from './tables';
 export const withSide = sidedBy(expenseSideOf, 'expense');
 const reviewers = alias(users, 'reviewers');
 
-const { searchable, changedById, ...shown } = getTableColumns(expenses);
+const { searchKeys, changedById, ...shown } = getTableColumns(expenses);
 const summaryColumns = { ...shown, member: personColumns(users) };
 const itsMember = eq(users.id, expenses.userId);
 const by = 'submittedAt';

@@ -2,9 +2,9 @@ import { sql, type SQLWrapper } from 'drizzle-orm';
 import { check, date, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { expenseCategories, expenseStates } from '@domain/rules/expenses';
 import { instant, primaryId } from '@server/platform/database/columns';
-import { searchForm } from '@server/platform/database/search';
 import { memberId } from '../accounts/tables';
 import { files } from '../files/tables';
+import { searchKeysFor } from '../queues/search';
 
 export const expenseCategory = pgEnum('expense_category', expenseCategories);
 export const expenseState = pgEnum('expense_state', expenseStates);
@@ -26,9 +26,7 @@ export const expenses = pgTable(
     reviewerId: memberId(),
     reviewNote: text(),
     paymentReference: text(),
-    searchable: text().generatedAlwaysAs(
-      searchForm(sql`description || ' ' || coalesce(payment_reference, '')`)
-    ),
+    searchKeys: searchKeysFor(sql`description || ' ' || coalesce(payment_reference, '')`),
     /** Who put it in its present state, for someone who acts without having seen that. */
     changedById: memberId(),
     createdAt: instant().notNull(),
@@ -41,6 +39,7 @@ export const expenses = pgTable(
     index('expenses_submitted').on(table.submittedAt, table.id),
     index('expenses_queue').on(table.submittedAt, table.id).where(isPending(table)),
     index('expenses_receipt').on(table.receiptId),
+    index('expenses_search').using('gin', table.searchKeys).with({ gin_pending_list_limit: 64 }),
     check('expenses_amount', sql`${table.amountCents} > 0`),
     check('expenses_receipted', sql`${table.state} = 'draft' or ${table.receiptId} is not null`),
     check('expenses_dated', sql`(${table.state} = 'draft') = (${table.submittedAt} is null)`),

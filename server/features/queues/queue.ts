@@ -9,11 +9,10 @@ import type { SearchQuery } from '@domain/contract/queues';
 import type { Db } from '@server/platform/database/connection';
 import { highestId, keyset, lowestId } from '@server/platform/database/paging';
 import { arg, prepared } from '@server/platform/database/prepared';
-import { holdsEveryWord } from '@server/platform/database/search';
 import type { Call } from '@server/platform/scope';
-import { users } from '../accounts/tables';
+import { matchesSearch } from './search';
 
-type QueueTable = Record<'id' | 'userId' | 'searchable', AnyPgColumn>;
+type QueueTable = Record<'id' | 'userId' | 'searchKeys', AnyPgColumn>;
 
 export interface View<Time extends string> {
   where: SQL | undefined;
@@ -31,12 +30,6 @@ const falling = keyset(key, { routine: true, at: 'infinity', id: highestId });
 /** Staff act as members on their own records, so those are in others' queues only. */
 export const notMine = (table: QueueTable) => ne(table.userId, arg('memberId'));
 
-/** Searches a record's words and its member's name, which needs `users` joined. */
-export function matchesSearch({ searchable }: QueueTable) {
-  const words = sql`(${searchable} || ' ' || ${users.sortName})`;
-  return sql`(${arg('q')} = '' or ${holdsEveryWord(words, arg('q'))})`;
-}
-
 export function createQueue<
   Filter extends string,
   Time extends string,
@@ -50,14 +43,18 @@ export function createQueue<
     order: SQL[]
   ) => { prepare(name: string): { execute(): Promise<Row[]> } }
 ) {
-  function prepareView({ where, by, latestFirst, urgent }: View<Time>) {
+  function prepareView({ where, by, latestFirst, urgent }: View<Time>, searching: boolean) {
     const columns = [...(urgent ? [sql`(not ${urgent})`] : []), table[by], table.id];
     const cursor = [...(urgent ? [arg('routine')] : []), arg('at'), arg('id')];
     const after = latestFirst ? sql`${columns} < ${cursor}` : sql`${columns} > ${cursor}`;
-    const conditions = and(where, after, notMine(table), matchesSearch(table));
+    // What is still waiting is little, and quicker to walk in order. `coalesce` rules out the index.
+    const found = latestFirst
+      ? matchesSearch(table)
+      : sql`coalesce(${matchesSearch(table)}, false)`;
+    const conditions = and(where, after, notMine(table), searching ? found : undefined);
     return prepared(db => build(db, conditions, columns.map(latestFirst ? desc : asc)));
   }
-  const statements: Partial<Record<Filter, ReturnType<typeof prepareView>>> = {};
+  const statements: Record<string, ReturnType<typeof prepareView>> = {};
 
   return async <Item>(
     { db, member }: Call,
@@ -66,7 +63,8 @@ export function createQueue<
   ) => {
     const view = views[query.filter];
     const order = view.latestFirst ? falling : rising;
-    const select = (statements[query.filter] ??= prepareView(view));
+    const searching = query.q !== '';
+    const select = (statements[`${query.filter} ${searching}`] ??= prepareView(view, searching));
     const rows = await select(db, { memberId: member.id, q: query.q, ...order.args(query) });
     const keyOf = (row: Row) => ({ routine: !row.urgent, at: row[view.by] as Date, id: row.id });
     return order.page(rows, query, keyOf, present);

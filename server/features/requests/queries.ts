@@ -25,7 +25,7 @@ import { isOpen, requestEntries, requests } from './tables';
 export const withSide = sidedBy(sideOf, 'request');
 
 const assignees = alias(users, 'assignees');
-const { searchable, replierIds, version, changedById, lastChange, ...shown } =
+const { searchKeys, replierIds, version, changedById, lastChange, ...shown } =
   getTableColumns(requests);
 const summaryColumns = {
   ...shown,

@@ -3,8 +3,8 @@ import { boolean, check, index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/
 import { requestCategories } from '@domain/rules/queues';
 import { requestStates } from '@domain/rules/requests';
 import { instant } from '@server/platform/database/columns';
-import { searchForm } from '@server/platform/database/search';
 import { memberId } from '../accounts/tables';
+import { searchKeysFor } from '../queues/search';
 import { lineColumns, matterColumns } from '../queues/tables';
 
 export const requestCategory = pgEnum('request_category', requestCategories);
@@ -22,7 +22,7 @@ export const requests = pgTable(
     title: text().notNull(),
     location: text().notNull(),
     description: text().notNull(),
-    searchable: text().generatedAlwaysAs(searchForm(sql`location || ' ' || description`)),
+    searchKeys: searchKeysFor(sql`location || ' ' || description`),
     photoIds: uuid().array().notNull().default([]),
     urgent: boolean().notNull(),
     mayEnter: boolean().notNull(),
@@ -41,6 +41,7 @@ export const requests = pgTable(
     index('requests_to_close')
       .on(table.resolvedAt)
       .where(sql`${table.state} = 'resolved'`),
+    index('requests_search').using('gin', table.searchKeys).with({ gin_pending_list_limit: 64 }),
     check('requests_resolution', sql`(${isOpen(table)}) = (${table.resolvedAt} is null)`),
   ]
 );
