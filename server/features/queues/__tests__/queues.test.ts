@@ -141,6 +141,19 @@ test('a queue pages urgent first and then oldest, and is filtered and searched',
   expect(await found({ filter: 'mine' })).toEqual([]);
 });
 
+test("search and the CSV follow a member's change of name", async ({
+  resident,
+  neighbour,
+  admin,
+}) => {
+  await submitExpense(resident);
+  await submitExpense(neighbour);
+  await changeUser(admin, resident, { name: "Mia O'Neil" });
+  expect(await queueOf(admin, 'expenses', { q: 'thompson' })).toEqual([]);
+  const csv = await admin.raw('GET /queues/expenses/export', { query: { q: 'O’Nei taxi' } });
+  expect((await csv.text()).match(/Taxi/g)).toHaveLength(1);
+});
+
 test('the staff list holds active staff, and hides the unlisted from residents', async ({
   resident,
   staff,
