@@ -79,7 +79,7 @@ CREATE TABLE "cases" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"subject" text NOT NULL,
-	"searchable" text GENERATED ALWAYS AS (search_form(subject)) STORED,
+	"search_keys" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(tagged('w', search_words(subject)) || ('m' || replace(user_id::text, '-', '')))) STORED,
 	"state" "case_state" DEFAULT 'open' NOT NULL,
 	"reader_ids" uuid[],
 	"waiting_since" timestamp (3) with time zone NOT NULL,
@@ -192,7 +192,7 @@ CREATE TABLE "expenses" (
 	"reviewer_id" uuid,
 	"review_note" text,
 	"payment_reference" text,
-	"searchable" text GENERATED ALWAYS AS (search_form(description || ' ' || coalesce(payment_reference, ''))) STORED,
+	"search_keys" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(tagged('w', search_words(description || ' ' || coalesce(payment_reference, ''))) || ('m' || replace(user_id::text, '-', '')))) STORED,
 	"changed_by_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"submitted_at" timestamp (3) with time zone,
@@ -365,7 +365,7 @@ CREATE TABLE "requests" (
 	"title" text NOT NULL,
 	"location" text NOT NULL,
 	"description" text NOT NULL,
-	"searchable" text GENERATED ALWAYS AS (search_form(location || ' ' || description)) STORED,
+	"search_keys" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(tagged('w', search_words(location || ' ' || description)) || ('m' || replace(user_id::text, '-', '')))) STORED,
 	"photo_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"urgent" boolean NOT NULL,
 	"may_enter" boolean NOT NULL,
@@ -487,6 +487,7 @@ CREATE INDEX "case_messages_thread" ON "case_messages" USING btree ("case_id","p
 CREATE INDEX "cases_mine" ON "cases" USING btree ("user_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "cases_by_state" ON "cases" USING btree ("state","waiting_since","id");--> statement-breakpoint
 CREATE INDEX "cases_queue" ON "cases" USING btree ("waiting_since","id") WHERE "cases"."state" <> 'resolved';--> statement-breakpoint
+CREATE INDEX "cases_search" ON "cases" USING gin ("search_keys") WITH (gin_pending_list_limit=64);--> statement-breakpoint
 CREATE UNIQUE INDEX "appointments_slot" ON "appointments" USING btree ("slot_id") WHERE "appointments"."state" <> 'cancelled';--> statement-breakpoint
 CREATE INDEX "appointments_member" ON "appointments" USING btree ("user_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "appointments_counsellor" ON "appointments" USING btree ("counsellor_id","starts_at","id");--> statement-breakpoint
@@ -505,6 +506,7 @@ CREATE INDEX "expenses_by_state" ON "expenses" USING btree ("state","submitted_a
 CREATE INDEX "expenses_submitted" ON "expenses" USING btree ("submitted_at","id");--> statement-breakpoint
 CREATE INDEX "expenses_queue" ON "expenses" USING btree ("submitted_at","id") WHERE "expenses"."state" in ('submitted', 'approved');--> statement-breakpoint
 CREATE INDEX "expenses_receipt" ON "expenses" USING btree ("receipt_id");--> statement-breakpoint
+CREATE INDEX "expenses_search" ON "expenses" USING gin ("search_keys") WITH (gin_pending_list_limit=64);--> statement-breakpoint
 CREATE INDEX "attachments_file" ON "attachments" USING btree ("file_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "forums_name" ON "forums" USING btree (lower("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "posts_order" ON "posts" USING btree ("thread_id","position");--> statement-breakpoint
@@ -526,6 +528,7 @@ CREATE INDEX "requests_queue" ON "requests" USING btree ((not "urgent"),"created
 CREATE INDEX "requests_opened" ON "requests" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "requests_finished" ON "requests" USING btree ("resolved_at","id");--> statement-breakpoint
 CREATE INDEX "requests_to_close" ON "requests" USING btree ("resolved_at") WHERE "requests"."state" = 'resolved';--> statement-breakpoint
+CREATE INDEX "requests_search" ON "requests" USING gin ("search_keys") WITH (gin_pending_list_limit=64);--> statement-breakpoint
 CREATE INDEX "roll_call_entries_board" ON "roll_call_entries" USING btree ("roll_call_id","board_position");--> statement-breakpoint
 CREATE UNIQUE INDEX "roll_calls_one_running" ON "roll_calls" USING btree ((true)) WHERE "roll_calls"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "idempotency_keys_age" ON "idempotency_keys" USING btree ("created_at");
