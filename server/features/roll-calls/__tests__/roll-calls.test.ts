@@ -68,7 +68,7 @@ test('a call for help reaches the starter and whoever is on duty, once, and no r
   await withDevice(staff);
   const params = await start(staff);
   const { heard } = await listen(college, neighbour);
-  for (const _retry of [1, 2])
+  for (let sent = 0; sent < 2; sent++)
     await answer(resident, params, { answer: 'need_help', note: 'Stuck in the lift' });
 
   for (const told of [staff, counsellor])
