@@ -6,6 +6,7 @@ import type { FeedItem, FeedQuery } from '@domain/contract/feed';
 import { id, instantInput } from '@domain/contract/fields';
 import { fileUrl } from '@domain/rules/addresses';
 import type { Db } from '@server/platform/database/connection';
+import { jsonOf } from '@server/platform/database/json';
 import { highestId, keyset, pageLimit } from '@server/platform/database/paging';
 import { arg, prepared, type RowOf } from '@server/platform/database/prepared';
 import type { Call } from '@server/platform/scope';
@@ -21,23 +22,26 @@ const pinnedThenNewest = keyset(z.object({ pinned: z.boolean(), at: instantInput
   id: highestId,
 });
 
+/** In one column, because Drizzle maps a computed column far more slowly than a plain one. */
+interface NewsParts {
+  isAnnouncement: boolean;
+  isSafety: boolean;
+  imageId: string | null;
+}
+
 const newsPage = (db: Db) =>
   db
     .select({
       id: news.id,
-      type: sql<
-        FeedItem['type']
-      >`case when ${news.isAnnouncement} then 'announcement' else 'news' end`.as('type'),
       title: news.title,
       excerpt: news.excerpt,
       authorId: news.authorId,
-      at: sql`${news.publishedAt}`.mapWith(news.publishedAt).as('at'),
-      pinned: news.pinned,
-      isSafety: news.isSafety,
-      imageId: sql<string | null>`${news.imageIds}[1]`.as('image_id'),
-      replyCount: sql<number>`0`.as('reply_count'),
-      hidden: sql<boolean>`false`.as('hidden'),
-      forumId: sql<string | null>`null::uuid`.as('forum_id'),
+      at: sql<Date>`${news.publishedAt}`,
+      replyCount: sql<number>`0`,
+      hidden: sql<boolean>`false`,
+      forumId: sql<string>`null::uuid`,
+      pinned: sql<boolean>`${news.pinned}`,
+      news: sql<NewsParts | null>`${jsonOf({ isAnnouncement: news.isAnnouncement, isSafety: news.isSafety, imageId: sql`${news.imageIds}[1]` })}`,
     })
     .from(news)
     .where(
@@ -51,17 +55,15 @@ const threadPage = (db: Db) =>
   db
     .select({
       id: threads.id,
-      type: sql<FeedItem['type']>`'thread'`,
       title: threads.title,
       excerpt: threads.excerpt,
       authorId: threads.authorId,
       at: threads.createdAt,
-      pinned: sql<boolean>`false`,
-      isSafety: sql<boolean>`false`,
-      imageId: sql<string | null>`null::uuid`,
       replyCount: threads.replyCount,
       hidden: threads.hidden,
-      forumId: sql<string | null>`${threads.forumId}`,
+      forumId: threads.forumId,
+      pinned: sql<boolean>`false`.as('pinned'),
+      news: sql<NewsParts | null>`null::json`.as('news'),
     })
     .from(threads)
     .where(
@@ -75,21 +77,19 @@ const threadPage = (db: Db) =>
     .limit(pageLimit);
 
 const selectPage = prepared(db => {
-  const item = newsPage(db)
-    .unionAll(threadPage(db))
-    .orderBy(sql`pinned desc, at desc, id desc`)
+  const item = threadPage(db)
+    .unionAll(newsPage(db))
+    .orderBy(sql`pinned desc, created_at desc, id desc`)
     .limit(pageLimit)
     .as('item');
   return db
     .select({
       id: item.id,
-      type: item.type,
       title: item.title,
       excerpt: item.excerpt,
       at: item.at,
       pinned: item.pinned,
-      isSafety: item.isSafety,
-      imageId: item.imageId,
+      news: item.news,
       replyCount: item.replyCount,
       hidden: item.hidden,
       authorId: item.authorId,
@@ -105,17 +105,17 @@ const selectPage = prepared(db => {
 
 const presentItem = (row: RowOf<typeof selectPage>): FeedItem => ({
   id: row.id,
-  type: row.type,
+  type: !row.news ? 'thread' : row.news.isAnnouncement ? 'announcement' : 'news',
   title: row.title,
   excerpt: row.excerpt,
   author: presentPerson({ id: row.authorId, name: row.name, photoId: row.photoId }),
   at: row.at.toISOString(),
   replyCount: row.replyCount,
   pinned: row.pinned,
-  isSafety: row.isSafety,
+  isSafety: row.news?.isSafety ?? false,
   hidden: row.hidden,
   forumName: row.forumName,
-  imageUrl: row.imageId && fileUrl(row.imageId),
+  imageUrl: row.news?.imageId ? fileUrl(row.news.imageId) : null,
 });
 
 export async function listFeed({ db, member }: Call, query: FeedQuery) {
