@@ -54,7 +54,13 @@ test('a saved PDF stays, marked out of date, until its new version has downloade
     source: { uri: expect.stringMatching(/^file:/) },
   });
   act(() => props.onPageChanged(3, 200));
-  await sees('Page 3 of 200');
+  await tap('Page 3 of 200');
+  await type('Page number', '40');
+  await tap('Go');
+  expect(screen.UNSAFE_getByType('Pdf').props.page).toBe(40);
+  act(() => props.onPageChanged(40, 200));
+  act(() => props.onLoadComplete(200));
+  await sees('Page 40 of 200');
 
   serveFiles(() => Promise.reject(new Error('Cut off')));
   await callAs('staff', 'PATCH /documents/:id', {

@@ -10,12 +10,6 @@ import { useDrafts } from '@/store/drafts.store';
 import { callAs, openApp, sees, server, tap, type } from './app';
 
 jest.mock('expo-image-picker');
-jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: {},
-  ImageManipulator: {
-    manipulate: uri => ({ renderAsync: async () => ({ saveAsync: async () => ({ uri }) }) }),
-  },
-}));
 
 const cachedPhoto = () => new File(Paths.cache, 'camera.jpg');
 const photoTaken = () => ({ assets: [{ uri: cachedPhoto().uri }] });
@@ -52,7 +46,7 @@ test('an offline draft survives a restart and an emptied cache, receipt included
   server.network.failure = 'ERR_NETWORK';
   await tap('Submit');
   await sees("You're offline; try again");
-  cachedPhoto().delete();
+  for (const entry of Paths.cache.list()) entry.delete();
   await killAndOpen('/expenses');
   await tap(/\$31.00/);
   await tap('Submit');

@@ -31,6 +31,23 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+jest.mock('expo-image-manipulator', () => {
+  const { Directory, File, Paths } = require('expo-file-system');
+  async function saveAsync({ format }) {
+    const folder = new Directory(Paths.cache, 'ImageManipulator');
+    folder.create({ idempotent: true });
+    const file = new File(folder, `${crypto.randomUUID()}.${format}`);
+    file.write('a picture');
+    return { uri: file.uri };
+  }
+  const manipulate = jest.fn(() => ({
+    resize: jest.fn(),
+    release() {},
+    renderAsync: async () => ({ saveAsync, release() {} }),
+  }));
+  return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate } };
+});
+
 // FlashList draws nothing until it has measured itself.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

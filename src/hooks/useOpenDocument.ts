@@ -1,6 +1,6 @@
 // Opens, saves and shares documents.
 
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect } from 'react';
 import { isGone } from '@/lib/failure';
 import {
   contentsOf,
@@ -9,16 +9,14 @@ import {
   type OpenableDocument,
 } from '@/services/documents.service';
 import { offerFile } from '@/services/export.service';
-import { scratchFile } from '@/services/scratch-files.service';
 import { useConnection } from '@/store/connection.store';
 import { useSavedDocuments } from '@/store/saved-documents.store';
+import { useContents } from './useContents';
 import { useAllDocuments } from './useDocuments';
 import { useForegroundCount } from './useForeground';
 import { useRead, type Read } from './useRead';
 
 export { removeSavedCopy, saveDocument } from '@/services/documents.service';
-
-type Contents = { markdown: string } | { uri: string };
 
 export const useSavedCopy = (id: string) =>
   useSavedDocuments(({ documents }) => documents.find(saved => saved.id === id));
@@ -47,40 +45,8 @@ export function useDocument(id: string): Read<OpenableDocument> & { canEdit?: bo
   };
 }
 
-/** Loads once, so give each version a component of its own. */
-export function useContents(item: OpenableDocument): Read<Contents> & { progress?: number } {
-  const [{ data, error }, setOutcome] = useState<{ data?: Contents; error?: Error }>({});
-  const [progress, setProgress] = useState<number>();
-  const [attempt, setAttempt] = useState(0);
-  const load = useEffectEvent(() => contentsOf(item, setProgress));
-
-  useEffect(() => {
-    const opening = load().then(async contents =>
-      typeof contents === 'string' ? { markdown: contents } : await scratchFile('pdf', contents)
-    );
-    opening.then(
-      opened => setOutcome({ data: opened }),
-      failure => setOutcome({ error: failure })
-    );
-    return () =>
-      void opening.then(
-        opened => 'discard' in opened && opened.discard(),
-        () => {}
-      );
-  }, [attempt]);
-
-  useEffect(
-    () =>
-      error && useConnection.subscribe(({ offline }) => offline || setAttempt(count => count + 1)),
-    [error]
-  );
-
-  async function refetch() {
-    setOutcome({});
-    setAttempt(attempt + 1);
-  }
-  return { data, error: error ?? null, refetch, progress: data || error ? undefined : progress };
-}
+export const useDocumentContents = (item: OpenableDocument) =>
+  useContents(onProgress => contentsOf(item, onProgress));
 
 export async function shareDocument(item: OpenableDocument) {
   const contents = await contentsOf(item);
@@ -88,8 +54,5 @@ export async function shareDocument(item: OpenableDocument) {
     .slice(0, 60)
     .join('')
     .trim();
-  await offerFile(
-    `${name || 'Document'}.${extensionOf(item)}`,
-    typeof contents === 'string' ? new TextEncoder().encode(contents).buffer : contents
-  );
+  await offerFile(`${name || 'Document'}.${extensionOf(item)}`, contents);
 }

@@ -48,6 +48,14 @@ export interface PagedRead<Item> extends Read<Item[]> {
   loadMore(): Promise<boolean>;
 }
 
+// A list kept whole would crowd out the others, and be fetched again page by page at each start.
+const KEPT_PAGES = 5;
+
+const firstPagesOf = ({ pages, pageParams }: InfiniteData<Page>) => ({
+  pages: pages.slice(0, KEPT_PAGES),
+  pageParams: pageParams.slice(0, KEPT_PAGES),
+});
+
 function useSharedOptions<Data>(queryKey: [ReadKey, object, string], options: ReadOptions) {
   const { params } = queryKey[1] as { params?: { id?: string } };
   return {
@@ -65,13 +73,14 @@ function useSharedOptions<Data>(queryKey: [ReadKey, object, string], options: Re
 function useAnswer<Data>(
   queryKey: unknown[],
   { data, error, dataUpdatedAt }: { data?: Data; error: Error | null; dataUpdatedAt: number },
-  { keepOffline }: ReadOptions
+  { keepOffline }: ReadOptions,
+  partToKeep?: (answer: Data) => Data
 ) {
   const answer = isGone(error) ? undefined : data;
   const keptAs = keepOffline && (dataUpdatedAt > 0 || isGone(error)) && hashKey(queryKey);
   useEffect(() => {
-    if (keptAs) keepAnswer(keptAs, answer);
-  }, [keptAs, answer, dataUpdatedAt]);
+    if (keptAs) keepAnswer(keptAs, answer && partToKeep ? partToKeep(answer) : answer);
+  }, [keptAs, answer, partToKeep, dataUpdatedAt]);
   return answer;
 }
 
@@ -120,7 +129,7 @@ export function usePages<Key extends ListKey>(
     initialPageParam: undefined as unknown,
     getNextPageParam: page => page.nextCursor,
   });
-  const pages = useAnswer(shared.queryKey, query, options)?.pages;
+  const pages = useAnswer(shared.queryKey, query, options, firstPagesOf)?.pages;
 
   return {
     data: useMemo(

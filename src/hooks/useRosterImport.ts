@@ -13,8 +13,7 @@ import { refreshReads } from './useWrite';
 // With the byte-order mark, Excel saves it back as UTF-8.
 const template = '\uFEFFName,Email,Role,Room,Department\r\n';
 
-export const offerTemplate = () =>
-  offerFile('roster.csv', new TextEncoder().encode(template).buffer);
+export const offerTemplate = () => offerFile('roster.csv', template);
 
 export function useRosterImport() {
   const [roster, setRoster] = useState<{

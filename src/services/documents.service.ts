@@ -11,7 +11,7 @@ import {
 } from '@/store/saved-documents.store';
 import { useSession } from '@/store/session.store';
 import { callRoute } from './api.service';
-import { transfer } from './http.service';
+import { download } from './http.service';
 import { keepFile, keptFileUri, removeKeptFile } from './kept-files.service';
 import { openFile, scratchFile } from './scratch-files.service';
 
@@ -30,10 +30,7 @@ export async function contentsOf(item: OpenableDocument, onProgress?: OnProgress
   const kept = await keptFileUri(keptName(item));
   if (kept) return (await openFile(kept))[item.fileId ? 'arrayBuffer' : 'text']();
   if (!item.fileId) return (await fetchDocument(item.id)).body ?? '';
-  return transfer<ArrayBuffer>(
-    { method: 'get', url: `/files/${item.fileId}`, responseType: 'arraybuffer' },
-    onProgress
-  );
+  return download(`/files/${item.fileId}`, onProgress);
 }
 
 export async function removeSavedCopy(id: string) {
@@ -48,10 +45,7 @@ async function saveLatest(id: string, onProgress: OnProgress) {
   const { body, can: _notKept, ...latest } = await fetchDocument(id);
   const name = keptName(latest);
   if (previous?.version !== latest.version) {
-    const file = await scratchFile(
-      extensionOf(latest),
-      await contentsOf({ ...latest, body }, onProgress)
-    );
+    const file = await scratchFile(name, await contentsOf({ ...latest, body }, onProgress));
     await keepFile(name, file.uri)
       .catch(error => removeKeptFile(name).then(() => Promise.reject(error)))
       .finally(file.discard);

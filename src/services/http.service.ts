@@ -1,9 +1,9 @@
 // The axios client: adds the token, notes whether the server answers, and sorts failures.
 
-import { create, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
+import { create, isAxiosError, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { ErrorBody } from '@domain/contract/fields';
 import { apiBase } from '@domain/rules/addresses';
-import { Refused, TimedOut, Unreachable } from '@/lib/failure';
+import { Problem, Refused, TimedOut, Unreachable } from '@/lib/failure';
 import { apiUrl } from '@/lib/settings';
 import { setOffline, useConnection } from '@/store/connection.store';
 import { useSession } from '@/store/session.store';
@@ -25,18 +25,25 @@ export const bearer = (token: string | null) => `Bearer ${token}`;
 let onTokenRefused = () => {};
 export const whenTokenRefused = (handler: () => void) => void (onTokenRefused = handler);
 
+/** A request for bytes gets its refusal as bytes too. */
+function refusalIn({ data, headers }: AxiosResponse): ErrorBody | undefined {
+  const isUnparsed = data instanceof ArrayBuffer && /json/.test(String(headers['content-type']));
+  return isUnparsed ? JSON.parse(new TextDecoder().decode(data)) : data;
+}
+
 function sortFailure(error: unknown) {
-  if (!isAxiosError<ErrorBody | undefined>(error) || error.code === 'ERR_CANCELED') return error;
+  if (!isAxiosError(error) || error.code === 'ERR_CANCELED') return error;
   const { response, config, code } = error;
   if (code === 'ETIMEDOUT') return new TimedOut();
   const unreachable = !response || gatewayStatuses.includes(response.status);
   setOffline(unreachable);
   if (unreachable) return new Unreachable();
-  if (response.status >= 500 || !response.data?.code) return error;
+  const refusal = refusalIn(response);
+  if (response.status >= 500 || !refusal?.code) return error;
   // A late answer to an earlier session must not end this one.
   const usedCurrentToken = config?.headers.Authorization === bearer(useSession.getState().token);
-  if (response.data.code === 'signed_out' && usedCurrentToken) onTokenRefused();
-  return new Refused(response.status, response.data);
+  if (refusal.code === 'signed_out' && usedCurrentToken) onTokenRefused();
+  return new Refused(response.status, refusal);
 }
 
 export async function send<Data>(config: AxiosRequestConfig) {
@@ -46,6 +53,9 @@ export async function send<Data>(config: AxiosRequestConfig) {
     const headers = { ...(token && { Authorization: bearer(token) }), ...config.headers };
     const { data } = await http.request<Data>({ ...config, headers });
     setOffline(false);
+    // Otherwise its caller would store the answer, or take its next step, as the next member.
+    if (token && token !== useSession.getState().token)
+      throw new Problem('That was cut off by signing out');
     return data;
   } catch (error) {
     throw sortFailure(error);
@@ -79,3 +89,6 @@ export async function transfer<Data>(
     clearTimeout(timer);
   }
 }
+
+export const download = (url: string, onProgress?: (share: number) => void) =>
+  transfer<ArrayBuffer>({ method: 'get', url, responseType: 'arraybuffer' }, onProgress);

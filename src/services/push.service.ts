@@ -33,13 +33,21 @@ function noticeOf({ request }: Notifications.Notification): PushNotice {
   return { link: typeof link === 'string' && /^\/(?!\/)/.test(link) ? link : '/inbox' };
 }
 
+let hasAsked = false;
+
+async function isAllowed() {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  // Android reports "denied" before it has ever asked, so the status can't tell whether to.
+  if (granted || !canAskAgain || hasAsked) return granted;
+  // Closing Android's prompt is itself a return to the foreground, which comes here again.
+  hasAsked = true;
+  return (await Notifications.requestPermissionsAsync()).granted;
+}
+
 export const pushGateway: PushGateway | null = {
   async obtainToken() {
     if (Platform.OS === 'android') await createChannels();
-    const current = await Notifications.getPermissionsAsync();
-    const neverAsked = current.status === 'undetermined';
-    const { granted } = neverAsked ? await Notifications.requestPermissionsAsync() : current;
-    if (!granted) return null;
+    if (!(await isAllowed())) return null;
     // It hangs without a network, and throws in an Android build without google-services.json.
     return Promise.race([
       Notifications.getDevicePushTokenAsync().then(

@@ -3,6 +3,7 @@
 import type { Session } from '@domain/contract/accounts';
 import { Refused } from '@/lib/failure';
 import { useDrafts } from '@/store/drafts.store';
+import { clearFeedback } from '@/store/feedback.store';
 import { eraseOtherMembers, setStorageOwner } from '@/store/member-storage';
 import { useOfflineAnswers } from '@/store/offline.store';
 import { useRollCallPrompt } from '@/store/roll-call.store';
@@ -12,7 +13,9 @@ import { callRoute } from './api.service';
 import { bearer, whenTokenRefused } from './http.service';
 import { eraseKeptFiles } from './kept-files.service';
 import { queryClient } from './queries.service';
+import { eraseScratchFiles } from './scratch-files.service';
 import { readSecret, writeSecret } from './secrets.service';
+import { whenAnotherTabStores } from './shell.service';
 
 const TOKEN = 'verandah.token';
 /** A token that was signed out of here before the server could be told. */
@@ -26,23 +29,47 @@ const memberStores = [
   useRollCallPrompt,
 ];
 
-async function loadMemberStores(token: string) {
-  setStorageOwner(token.split('.')[0] ?? null);
-  await Promise.all(memberStores.map(store => store.persist.rehydrate()));
+let lastChange: Promise<unknown> = Promise.resolve();
+
+/** Changes of member take turns: coming back from the login both restores and starts a session. */
+function inTurn(change: () => Promise<unknown>) {
+  const outcome = lastChange.then(change);
+  lastChange = outcome.catch(() => {});
+  return outcome;
 }
 
-/** Empties the memory. What is stored stays, for the same member's next sign-in. */
-function leaveSession() {
+/** What is stored stays, for the same member's next sign-in. */
+function emptyMemory() {
   setStorageOwner(null);
   useSession.setState({ token: null });
   for (const store of memberStores) store.empty();
   queryClient.clear();
-  return writeSecret(TOKEN, null);
+  clearFeedback();
+}
+
+async function loadMemberStores(token: string) {
+  // Work that outlived the last session may have left something there.
+  emptyMemory();
+  setStorageOwner(token.split('.')[0] ?? null);
+  await Promise.all(memberStores.map(store => store.persist.rehydrate()));
+}
+
+async function eraseFiles() {
+  eraseScratchFiles();
+  await eraseKeptFiles();
 }
 
 whenTokenRefused(() => {
   useOfflineAnswers.setState({ answers: {} });
-  void leaveSession();
+  emptyMemory();
+  void inTurn(() => writeSecret(TOKEN, null));
+});
+
+// Otherwise a tab would go on showing a member who has left, or save its drafts over newer ones.
+whenAnotherTabStores(key => {
+  if (key !== TOKEN) return void memberStores.find(store => store.isAt(key))?.persist.rehydrate();
+  emptyMemory();
+  void restoreSession();
 });
 
 export async function revokeOldToken() {
@@ -60,28 +87,35 @@ export async function revokeOldToken() {
 }
 
 /** Waits on no request, so the app opens offline. A failed read erases nothing. */
-export async function restoreSession() {
-  if (useSession.getState().token) return;
-  const token = await readSecret(TOKEN).catch(() => null);
-  if (token) await loadMemberStores(token);
-  // iOS keeps the keychain through a reinstall, which must still start signed out.
-  useSession.setState({ restored: true, ...(token && useAccount.getState().me && { token }) });
-}
+export const restoreSession = () =>
+  inTurn(async () => {
+    if (useSession.getState().token) return;
+    const token = await readSecret(TOKEN).catch(() => null);
+    if (token) await loadMemberStores(token);
+    // iOS keeps the keychain through a reinstall, which must still start signed out.
+    useSession.setState({ restored: true, ...(token && useAccount.getState().me && { token }) });
+  });
 
 export async function startSession(exchange: () => Promise<Session>) {
   await revokeOldToken();
   const { token, user } = await exchange();
-  await loadMemberStores(token);
-  if (await eraseOtherMembers()) await eraseKeptFiles();
-  useAccount.setState({ me: user });
-  await writeSecret(TOKEN, token);
-  useSession.setState({ token });
+  await inTurn(async () => {
+    await loadMemberStores(token);
+    await eraseOtherMembers(eraseFiles);
+    await useAccount.setState({ me: user });
+    await writeSecret(TOKEN, token);
+    useSession.setState({ token });
+  });
 }
 
 export async function signOut() {
-  await writeSecret(UNREVOKED_TOKEN, useSession.getState().token);
-  // The next member starts at the feed, not where this one left.
-  useSession.setState({ destination: '/' });
-  await leaveSession();
-  await Promise.all([eraseOtherMembers(), eraseKeptFiles(), revokeOldToken()]);
+  await inTurn(async () => {
+    await writeSecret(UNREVOKED_TOKEN, useSession.getState().token);
+    // The next member starts at the feed, not where this one left.
+    useSession.setState({ destination: '/' });
+    emptyMemory();
+    await writeSecret(TOKEN, null);
+    await eraseOtherMembers(eraseFiles);
+  });
+  await revokeOldToken();
 }

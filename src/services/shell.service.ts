@@ -3,3 +3,5 @@
 export function keepShellOffline() {}
 
 export function openInNewRelease(_href: string) {}
+
+export function whenAnotherTabStores(_handler: (key: string) => void) {}

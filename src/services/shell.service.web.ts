@@ -1,4 +1,4 @@
-// The service worker that keeps the web app on the device, and the move to a new release.
+// The service worker that keeps the web app on the device, new releases, and the app's other tabs.
 
 const CHECK_EVERY_MS = 15 * 60 * 1000;
 
@@ -28,4 +28,8 @@ export function keepShellOffline() {
 /** Does nothing until a new release has arrived. */
 export function openInNewRelease(href: string) {
   if (superseded) location.assign(href);
+}
+
+export function whenAnotherTabStores(handler: (key: string) => void) {
+  addEventListener('storage', ({ key }) => key && handler(key));
 }

@@ -1,5 +1,6 @@
 // The toast and the question on screen. Anything may raise them; the root layout shows them.
 
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 
 export interface Question {
@@ -20,6 +21,7 @@ interface FeedbackState {
 
 const TOAST_MS = 3000;
 const READING_MS_PER_CHARACTER = 65;
+const SHEET_CLOSING_MS = 400;
 
 export const useFeedback = create<FeedbackState>(() => ({
   toast: null,
@@ -48,3 +50,14 @@ export const ask = (question: Question) =>
     };
     useFeedback.setState({ question: { ...question, answer } });
   });
+
+export function clearFeedback() {
+  useFeedback.getState().question?.answer(false);
+  useFeedback.setState({ toast: null });
+}
+
+/** iOS shows a picker on top of the topmost sheet, and takes it away if that sheet is closing. */
+export async function sheetsSettled() {
+  if (Platform.OS === 'ios' && useFeedback.getState().modalCount)
+    await new Promise(resolve => setTimeout(resolve, SHEET_CLOSING_MS));
+}

@@ -19,7 +19,10 @@ const ownersStorage: StateStorage = {
 export function createMemberStore<State extends object>(name: string, initial: State) {
   const storage = createJSONStorage<State>(() => ownersStorage);
   const store = create<State>()(persist(() => initial, { name, version: 1, storage }));
-  return Object.assign(store, { empty: () => void store.setState(initial, true) });
+  return Object.assign(store, {
+    empty: () => void store.setState(initial, true),
+    isAt: (key: string) => key === ownerPrefix + name,
+  });
 }
 
 /** With no owner, the stores neither read nor write. */
@@ -27,12 +30,12 @@ export function setStorageOwner(memberId: string | null) {
   ownerPrefix = memberId && `${ROOT}${memberId}/`;
 }
 
-/** Erases what is stored for anyone but the owner, and tells whether there was any. */
-export async function eraseOtherMembers() {
+/** Erases anyone but the owner. Their keys go last, so that an erasure cut off is done again. */
+export async function eraseOtherMembers(eraseFiles: () => Promise<void>) {
   const keys = await AsyncStorage.getAllKeys();
   const others = keys.filter(
     key => key.startsWith(ROOT) && !(ownerPrefix && key.startsWith(ownerPrefix))
   );
-  if (others.length) await AsyncStorage.multiRemove(others);
-  return others.length > 0;
+  if (!others.length) return;
+  await eraseFiles().finally(() => AsyncStorage.multiRemove(others));
 }

@@ -1,5 +1,6 @@
 // The last answers to the reads that must also open offline.
 
+import { MINUTE } from '@domain/rules/college-time';
 import { createMemberStore } from './member-storage';
 
 interface KeptAnswer {
@@ -21,18 +22,22 @@ export function keptAnswer<Data>(key: string) {
   return answer && (JSON.parse(answer.json) as Data);
 }
 
-/** Without data, forgets the answer. The oldest answers make room. */
+/** Single records make room before lists do, however many are read. */
+const rankOf = (key: string) => Number(key.includes('/:id'));
+
+/** Without data, forgets the answer. Those that changed longest ago make room. */
 export function keepAnswer(key: string, data?: unknown) {
-  const others = Object.entries(useOfflineAnswers.getState().answers).filter(
-    ([other]) => other !== key
-  );
-  const entries =
-    data === undefined
-      ? others
-      : [[key, { json: JSON.stringify(data), at: Date.now() }] as const, ...others];
+  const { [key]: former, ...others } = useOfflineAnswers.getState().answers;
+  const json: string | undefined = JSON.stringify(data);
+  // Each change writes the whole store, and most refetches bring nothing new.
+  if (former && json === former.json && Date.now() - former.at < MINUTE) return;
+  const entries = Object.entries({
+    ...(json && { [key]: { json, at: Date.now() } }),
+    ...others,
+  }).sort(([a], [b]) => rankOf(a) - rankOf(b));
   let room = MOST_CHARACTERS;
   const fitting = entries.filter(
-    ([, { json }]) => json.length <= room && (room -= json.length) >= 0
+    ([, kept]) => kept.json.length <= room && (room -= kept.json.length) >= 0
   );
   useOfflineAnswers.setState({ answers: Object.fromEntries(fitting) });
 }

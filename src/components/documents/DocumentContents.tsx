@@ -3,14 +3,14 @@
 import { StyleSheet } from 'react-native';
 import { Card, Column, Loaded, Markdown, ProgressBar, Scroll, Text } from '@/components/ui';
 import { column } from '@/components/ui/Scroll';
-import { useContents } from '@/hooks/useOpenDocument';
+import { useDocumentContents } from '@/hooks/useOpenDocument';
 import { editionOf } from '@/lib/document-labels';
 import type { OpenableDocument } from '@/services/documents.service';
 import { space } from '@/theme';
 import { PdfReader } from './PdfReader';
 
 export function DocumentContents({ item }: { item: OpenableDocument }) {
-  const contents = useContents(item);
+  const contents = useDocumentContents(item);
   const heading = (
     <Column gap="none">
       <Text
