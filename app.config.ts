@@ -2,8 +2,17 @@
 
 import type { ExpoConfig } from 'expo/config';
 
-const { API_URL, APP_ID = 'au.verandah.app', MAPBOX_TOKEN, GOOGLE_SERVICES_FILE } = process.env;
+const { API_URL, APP_ID = 'au.verandah.app', BUILD_NUMBER = '1' } = process.env;
+const { MAPBOX_TOKEN, GOOGLE_SERVICES_FILE, NODE_ENV } = process.env;
 const teal = '#0D7377';
+const usesTls = /^https:\/\/[^\s/?#]+\/?$/.test(API_URL ?? '');
+
+// Empty is how the web build, which the server itself serves, says that it needs no address.
+if (NODE_ENV === 'production' && API_URL !== '' && !usesTls) {
+  throw new Error(
+    `A production phone build needs API_URL to be the server's https address, such as https://verandah.example.edu.au. It is ${API_URL ?? 'not set'}.`
+  );
+}
 
 const config: ExpoConfig = {
   name: 'Verandah',
@@ -14,12 +23,22 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: BUILD_NUMBER,
     supportsTablet: true,
+    // Only a development build reaches a computer on its own network, without TLS.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: !usesTls } },
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
     allowBackup: false,
+    // Expo's template and the libraries ask for these, for features that the app doesn't use.
+    blockedPermissions: [
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     googleServicesFile: GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -40,6 +59,7 @@ const config: ExpoConfig = {
           'Verandah shows where you are on the college map. Your location stays on this phone.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],

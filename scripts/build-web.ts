@@ -20,7 +20,7 @@ async function compress(path: string) {
 }
 
 runProgram(async () => {
-  exportApp(folder, ['web']);
+  exportApp(folder, { platforms: ['web'], apiUrl: '' });
   assertNoStandIns(folder);
   await addPdfViewer(folder);
   await addServiceWorker(folder);
