@@ -1,15 +1,7 @@
-// Gives each test a college of its own: the production build on a new database, with a real
-// OpenID Connect provider and a stand-in push relay.
+// Gives each test a college of its own, and fails it on any error in the browser's console.
 
 import { test as base, expect } from '@playwright/test';
-import { users } from '@server/features/accounts/tables';
-import { createScratchDatabase, openMigrated } from '../dev/server/databases';
-import { memberAt } from '../dev/server/dev-server';
-import { enrolTestLogins } from '../dev/server/email-sign-in';
-import { startLoginProvider } from '../dev/server/login-provider';
-import { freePort } from '../dev/server/loopback';
-import { productionEnv, startProcess } from '../dev/server/production-process';
-import { startPushRelay } from '../dev/server/push-relay';
+import { startCollege } from '../dev/server/production-college';
 
 // Chromium itself reports refusals and lost connections, which journeys cause on purpose.
 const networkNoise = /Failed to load resource: (net::|.* status of 4)|WebSocket connection to/;
@@ -35,36 +27,13 @@ export async function chooseFiles(control, files) {
 }
 
 export const test = base.extend({
-  async college({}, provide) {
-    const scratch = await createScratchDatabase();
-    const { db, close } = await openMigrated(scratch.url);
-    await enrolTestLogins(db);
-    const relay = await startPushRelay();
-    const provider = await startLoginProvider(`http://127.0.0.1:${await freePort()}`);
-    const env = { ...productionEnv(scratch.url, provider.settings), PUSH_RELAY_URL: relay.origin };
-    const server = await startProcess(env);
+  /** Fills the college with the demo's people and their history. */
+  demo: [false, { option: true }],
 
-    /** A REST client, to set a scene. `login` is the part of the address before the @. */
-    const member = login => memberAt(server.origin, db, `${login}@college.example`);
-    async function enrol(login, fields) {
-      await db
-        .insert(users)
-        .values({ name: login, email: `${login}@college.example`, role: 'resident', ...fields });
-      return member(login);
-    }
-    await provide({
-      origin: server.origin,
-      databaseUrl: scratch.url,
-      db,
-      env,
-      server,
-      relay,
-      member,
-      enrol,
-    });
-
-    await Promise.all([server.stop(), provider.stop(), relay.stop(), close()]);
-    await scratch.drop();
+  async college({ demo }, provide) {
+    const college = await startCollege({ demo });
+    await provide(college);
+    await college.stop();
   },
 
   /** Opens a route in a browser of its own, signing in on the way unless `login` is null. */
