@@ -41,6 +41,7 @@ test("Acceptance check 9: a rejected expense shows its note and can't be edited"
   await expect(text(staff, 'Say why it is rejected')).toBeVisible();
   await field(staff, 'Note for the member').fill('The receipt says $13');
   await button(staff, 'Reject').click();
+  await button(staff, 'Reject claim').click();
 
   await text(resident, 'Rejected').click();
   await expect(text(resident, 'The receipt says $13')).toBeVisible();

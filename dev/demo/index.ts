@@ -2,13 +2,21 @@
 
 import { startDevServer } from '../server/dev-server';
 import { seedCommunity } from './community';
+import { readOldNotifications } from './inboxes';
 import { seedSchedule } from './schedule';
 import { seedServices } from './services';
 import { seedResources } from './resources';
 import { seedSafety } from './safety';
 import { createStage } from './stage';
 
-const seeds = [seedCommunity, seedSchedule, seedServices, seedResources, seedSafety];
+const seeds = [
+  seedCommunity,
+  seedSchedule,
+  seedServices,
+  seedResources,
+  seedSafety,
+  readOldNotifications,
+];
 
 export async function seedDemoCollege(databaseUrl: string) {
   let now = new Date();

@@ -21,7 +21,14 @@ export async function seedSafety({ cast, at, day, rewind }: Stage) {
       params,
       body: { answer: member === cast.jack ? 'away' : 'safe' },
     });
-    await member.call('PUT /notifications/read', { body: { link: '/roll-call' } });
+  }
+  rewind({ days: 6, minutes: -12 });
+  const board = await tom.call('GET /roll-calls/:id/entries', { params, query: { limit: 100 } });
+  for (const { id: userId } of board.items.filter(({ answer }) => !answer)) {
+    await tom.call('PUT /roll-calls/:id/entries/:userId', {
+      params: { id: params.id, userId },
+      body: { answer: 'safe' },
+    });
   }
   rewind({ days: 6, minutes: -20 });
   await admin.call('POST /roll-calls/:id/end', { params });

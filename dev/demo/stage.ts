@@ -35,6 +35,7 @@ export async function createStage(
   { origin, db }: Awaited<ReturnType<typeof startDevServer>>,
   setClock: (now: Date) => void
 ) {
+  setClock(new Date(Date.now() - 45 * DAY));
   const cast = {} as Record<CastName, Member>;
   for (const { role, email } of testLogins) cast[role] = await memberAt(origin, db, email);
   for (const [key, member] of Object.entries(others)) {

@@ -18,7 +18,12 @@ export async function startCollege({ demo = false } = {}) {
   if (demo) await seedDemoCollege(scratch.url);
   const relay = await startPushRelay();
   const provider = await startLoginProvider(`http://127.0.0.1:${await freePort()}`);
-  const env = { ...productionEnv(scratch.url, provider.settings), PUSH_RELAY_URL: relay.origin };
+  const env = {
+    ...productionEnv(scratch.url, provider.settings),
+    PUSH_RELAY_URL: relay.origin,
+    // A script moves between screens faster than anyone may.
+    RATE_LIMIT_PER_MINUTE: '100000',
+  };
   const server = await startProcess(env);
 
   /** A REST client, to set a scene. `login` is the part of the address before the @. */

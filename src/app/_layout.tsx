@@ -2,16 +2,9 @@
 
 import '@/lib/intl';
 import { QueryClientProvider } from '@tanstack/react-query';
-import {
-  DefaultTheme,
-  router,
-  SplashScreen,
-  Stack,
-  ThemeProvider,
-  type ErrorBoundaryProps,
-} from 'expo-router';
+import { DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { useEffect } from 'react';
-import { DeadEnd } from '@/components/navigation/DeadEnd';
+import { AppBreakdown, ScreenBreakdown } from '@/components/navigation/Breakdown';
 import { WhileSignedIn } from '@/components/navigation/WhileSignedIn';
 import { RollCallBanner } from '@/components/roll-call/RollCallBanner';
 import { DialogHost, PageBanner, ToastHost } from '@/components/ui';
@@ -21,21 +14,8 @@ import { usePalette } from '@/theme';
 
 void SplashScreen.preventAutoHideAsync();
 
-export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
-  async function recover() {
-    await retry();
-    router.replace('/');
-  }
-  return (
-    <DeadEnd
-      icon="alert-circle-outline"
-      tone="danger"
-      title="Something went wrong"
-      message="This screen couldn't be shown."
-      action={{ label: 'Back to the feed', onPress: recover }}
-    />
-  );
-}
+export const ErrorBoundary = AppBreakdown;
+export const unstable_settings = { screenErrorBoundary: ScreenBreakdown };
 
 export default function RootLayout() {
   const { ready, queryClient } = useStartup();

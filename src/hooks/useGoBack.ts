@@ -5,6 +5,9 @@ import { createContext, use } from 'react';
 
 export const InManage = createContext(false);
 
+/** Whether the side rail lists the screen that shows, which then needs no Back button. */
+export const OnRail = createContext(false);
+
 export function useGoBack(fallback?: string) {
   const home = use(InManage) ? '/manage' : '/';
   return () => (router.canGoBack() ? router.back() : router.replace(fallback ?? home));

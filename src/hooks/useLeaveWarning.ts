@@ -1,8 +1,8 @@
 // Asks before unsaved typing is lost.
 
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { createContext, use, useEffect, useId } from 'react';
+import { useEffect, useRef, type RefObject } from 'react';
 import { Platform } from 'react-native';
 import { ask } from '@/store/feedback.store';
 
@@ -15,25 +15,49 @@ export const askToDiscard = () =>
     destructive: true,
   });
 
-/** Collects the unsaved parts of a pane that can be replaced without leaving the screen. */
-export const UnsavedParts = createContext<Set<string> | null>(null);
+/** For each unsaved form on screen, whether the member has agreed to lose it. */
+const unsavedOnScreen = new Set<RefObject<boolean>>();
+
+/** Asks once for all of the screen's forms. Call it before a move that the navigator can't stop. */
+export async function mayLeave() {
+  if ([...unsavedOnScreen].every(discarded => discarded.current)) return true;
+  const agreed = await askToDiscard();
+  for (const discarded of unsavedOnScreen) discarded.current = agreed;
+  return agreed;
+}
+
+/** The router obeys the browser's Back without asking, so it is held up before the router hears. */
+async function holdBrowserBack(event: NavigateEvent) {
+  const { navigationType, userInitiated, cancelable, defaultPrevented, destination } = event;
+  const goesBack = destination.index < (window.navigation.currentEntry?.index ?? 0);
+  if (navigationType !== 'traverse' || !goesBack || !destination.sameDocument) return;
+  if (!userInitiated || !cancelable || defaultPrevented) return;
+  event.preventDefault();
+  if (await mayLeave()) window.navigation.traverseTo(destination.key);
+}
 
 export function useLeaveWarning(unsaved: boolean) {
-  const [parts, partId] = [use(UnsavedParts), useId()];
+  const focused = useIsFocused();
+  const discarded = useRef(false);
   useEffect(() => {
-    if (unsaved) parts?.add(partId);
-    return () => void parts?.delete(partId);
-  }, [unsaved, parts, partId]);
+    if (!unsaved || !focused) return;
+    discarded.current = false;
+    unsavedOnScreen.add(discarded);
+    return () => void unsavedOnScreen.delete(discarded);
+  }, [unsaved, focused]);
 
   const navigation = useNavigation();
   usePreventRemove(unsaved, async ({ data }) => {
-    if (await askToDiscard()) navigation.dispatch(data.action);
+    if (await (focused ? mayLeave() : askToDiscard())) navigation.dispatch(data.action);
   });
 
   useEffect(() => {
     if (!unsaved || Platform.OS !== 'web') return;
-    const warn = (event: Event) => event.preventDefault();
-    window.addEventListener('beforeunload', warn);
-    return () => window.removeEventListener('beforeunload', warn);
+    const listening = new AbortController();
+    const { signal } = listening;
+    window.addEventListener('beforeunload', event => event.preventDefault(), { signal });
+    // Older browsers have no Navigation API.
+    window.navigation?.addEventListener('navigate', event => holdBrowserBack(event), { signal });
+    return () => listening.abort();
   }, [unsaved]);
 }

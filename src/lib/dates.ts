@@ -38,6 +38,14 @@ export const timeOf = (instant: Instant) => formatIn(zone(), instant, 'h:mm aaa'
 export const dayAndTime = (instant: Instant) =>
   `${withYearIfOther(dayOf(instant), 'EEE d MMM')}, ${timeOf(instant)}`;
 
+/** "Wed 10 Mar, 7:00 am to 6:00 pm", with the end's day if it is another. */
+export const spanOf = ({ startsAt, endsAt }: { startsAt: Instant; endsAt: Instant }) =>
+  `${dayAndTime(startsAt)} to ${(dayOf(startsAt) === dayOf(endsAt) ? timeOf : dayAndTime)(endsAt)}`;
+
+/** The time, with its day unless that is today. */
+export const whenOf = (instant: Instant) =>
+  (dayOf(instant) === today() ? timeOf : dayAndTime)(instant);
+
 /** How long something has waited: "25 min", "5 h", "3 days". */
 export function ageOf(instant: Instant) {
   const age = Date.now() - +new Date(instant);

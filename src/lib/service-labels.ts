@@ -52,7 +52,3 @@ export const expensePills: Record<ExpenseState, PillProps> = {
 
 export const choicesOf = <Value extends string>(looks: Record<Value, { label: string }>) =>
   (Object.keys(looks) as Value[]).map(value => ({ value, label: looks[value].label }));
-
-/** "E214 · 2 days", without the parts that are missing. */
-export const dotted = (...parts: (string | false | null | undefined)[]) =>
-  parts.filter(Boolean).join(' · ');

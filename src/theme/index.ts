@@ -13,6 +13,9 @@ export const usePalette = () => (useColorScheme() === 'dark' ? dark : light);
 
 export const useIsWide = () => useWindowDimensions().width >= size.wideScreen;
 
+/** From here, things that stand side by side are stacked, and text is no longer cut short. */
+export const useIsLargeText = () => useWindowDimensions().fontScale >= 1.4;
+
 /** A StyleSheet that depends on the palette, as a hook. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   define: (colors: Palette) => Styles

@@ -10,6 +10,7 @@ export const size = {
   field: 56,
   rail: 232,
   readingColumn: 720,
+  listPane: '48%',
   /** From this width, tabs become a rail and queues show list and detail together. */
   wideScreen: 900,
 } as const;

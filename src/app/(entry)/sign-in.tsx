@@ -5,7 +5,9 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { emergencyNumber } from '@domain/rules/duty';
 import { Card, Column, Gradient, Logo, Notice, Text } from '@/components/ui';
+import { TextLink } from '@/components/ui/TextLink';
 import { useSignIn } from '@/hooks/useSignIn';
 import { useParts } from '@/lib/parts';
 import { useSession } from '@/store/session.store';
@@ -55,7 +57,8 @@ export default function SignInScreen() {
           <SignInControl attempt={attempt} />
         </Card>
         <Text variant="caption" color="muted" centered>
-          In an emergency call 000
+          In an emergency call{' '}
+          <TextLink href={`tel:${emergencyNumber}`}>{emergencyNumber}</TextLink>
         </Text>
       </Column>
     </ScrollView>

@@ -2,6 +2,7 @@
 
 import { Redirect } from 'expo-router';
 import { isStaff } from '@domain/rules/roles';
+import { ForRole } from '@/components/manage/ForRole';
 import { useManageSections } from '@/components/manage/sections';
 import { MembersOnly } from '@/components/navigation/MembersOnly';
 import { RailStack } from '@/components/navigation/RailStack';
@@ -14,7 +15,13 @@ const feed = { href: '/', label: 'Leave Manage', icon: 'arrow-back' } as const;
 function Console() {
   return (
     <InManage value>
-      <RailStack destinations={[overview, ...useManageSections()]} exit={feed} />
+      <RailStack
+        destinations={[overview, ...useManageSections()]}
+        exit={feed}
+        screenLayout={({ route, children }) => (
+          <ForRole path={`/${route.name}`}>{children}</ForRole>
+        )}
+      />
     </InManage>
   );
 }

@@ -2,7 +2,7 @@
 
 import { useState } from 'react';
 import type { SupportCase } from '@domain/contract/cases';
-import { Button, Card, Inline, Notice, Pill, Text } from '@/components/ui';
+import { Button, Buttons, Card, Inline, Notice, Pill, Text } from '@/components/ui';
 import { useCaseActions } from '@/hooks/useCases';
 import { useMe } from '@/hooks/useMe';
 import { casePills } from '@/lib/service-labels';
@@ -30,22 +30,20 @@ export function CaseHeading({ record }: { record: SupportCase }) {
       {record.readersPrompt && (
         <Notice tone="warning" icon="time-outline" message={prompts[record.readersPrompt]} />
       )}
-      <Inline gap="md">
+      <Buttons>
         {record.can.changeReaders && (
           <Button
-            fill
             variant={record.readersPrompt ? 'primary' : 'secondary'}
             label="Change readers"
             onPress={() => setChoosing(true)}
           />
         )}
         <Button
-          fill
           variant="secondary"
           label={isResolved ? 'Reopen' : 'Mark resolved'}
           onPress={() => change({ state: isResolved ? 'open' : 'resolved' })}
         />
-      </Inline>
+      </Buttons>
       {choosing && <ReadersSheet record={record} onClose={() => setChoosing(false)} />}
     </Card>
   );

@@ -2,10 +2,11 @@
 
 import type { CaseSummary } from '@domain/contract/cases';
 import type { QueueRowProps } from '@/components/queues/QueueScreen';
-import { Pill, Row } from '@/components/ui';
+import { Row } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { ageOf, recency } from '@/lib/dates';
-import { casePills, dotted, topicLooks } from '@/lib/service-labels';
+import { casePills, topicLooks } from '@/lib/service-labels';
+import { dotted } from '@/lib/words';
 
 export function CaseRow({ summary, ...row }: { summary: CaseSummary } & QueueRowProps) {
   const { member, state, readerIds } = summary;
@@ -23,7 +24,7 @@ export function CaseRow({ summary, ...row }: { summary: CaseSummary } & QueueRow
         isWaiting ? ageOf(summary.waitingSince) : recency(summary.updatedAt),
         readerIds && 'Limited'
       )}
-      trailing={<Pill {...pill} />}
+      pill={pill}
     />
   );
 }

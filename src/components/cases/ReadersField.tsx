@@ -6,7 +6,6 @@ import type { Person } from '@domain/contract/fields';
 import {
   Avatar,
   Button,
-  Chips,
   Column,
   Field,
   Group,
@@ -14,6 +13,7 @@ import {
   Loaded,
   Row,
   SearchBox,
+  Segments,
   Text,
   type FieldProps,
 } from '@/components/ui';
@@ -88,7 +88,7 @@ export function ReadersField<Values extends FieldValues>({
   return (
     <>
       <Field label={label} error={error?.message}>
-        <Chips
+        <Segments
           label={label}
           choices={reaches}
           value={value ? 'named' : 'all'}

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { Appointment } from '@domain/contract/counselling';
 import { tooLateToCancel } from '@domain/rules/counselling';
 import { hasPassed } from '@domain/rules/events';
-import { Button, Byline, Card, Inline, Notice, Pill, Text } from '@/components/ui';
+import { Button, Buttons, Byline, Card, Inline, Notice, Pill, Text } from '@/components/ui';
 import { useCounsellingActions } from '@/hooks/useCounselling';
 import { useMe } from '@/hooks/useMe';
 import { dayAndTime } from '@/lib/dates';
@@ -65,11 +65,10 @@ export function AppointmentCard({ appointment }: { appointment: Appointment }) {
         <Notice tone="danger" icon="time-outline" message={tooLateToCancel} />
       )}
       {(offersCancel || can.mark) && (
-        <Inline>
+        <Buttons>
           {marks.map(outcome => (
             <Button
               key={outcome}
-              fill
               variant="secondary"
               label={stateLooks[outcome].label}
               onPress={() => record(outcome)}
@@ -77,13 +76,12 @@ export function AppointmentCard({ appointment }: { appointment: Appointment }) {
           ))}
           {offersCancel && (
             <Button
-              fill
               variant={isMine ? 'secondary' : 'danger'}
               label={isMine ? 'Cancel appointment' : 'Cancel'}
               onPress={cancel}
             />
           )}
-        </Inline>
+        </Buttons>
       )}
     </Card>
   );

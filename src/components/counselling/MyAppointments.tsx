@@ -25,7 +25,9 @@ export function MyAppointments({ read }: { read: ReturnType<typeof useMyAppointm
         <Text color="secondary">Nothing booked. Choose a time below.</Text>
       )}
       {!data && error && (
-        <Notice tone="warning" message="Your appointments didn't load. Pull down to try again." />
+        <Notice tone="warning" message="Your appointments didn't load.">
+          <Button variant="secondary" label="Try again" onPress={read.refetch} />
+        </Notice>
       )}
       {[...coming, ...(showsEarlier ? earlier : [])].map(appointment => (
         <AppointmentCard key={appointment.id} appointment={appointment} />

@@ -3,6 +3,7 @@
 import type { Slot } from '@domain/contract/counselling';
 import type { AppointmentState } from '@domain/rules/counselling';
 import type { PillProps } from '@/components/ui';
+import { dotted } from '@/lib/words';
 
 export const stateLooks: Record<AppointmentState, PillProps> = {
   booked: { label: 'Booked', tone: 'success' },
@@ -12,4 +13,4 @@ export const stateLooks: Record<AppointmentState, PillProps> = {
 };
 
 export const lengthAndPlace = ({ durationMin, location }: Pick<Slot, 'durationMin' | 'location'>) =>
-  [`${durationMin} min`, location].filter(Boolean).join(' · ');
+  dotted(`${durationMin} min`, location);

@@ -4,6 +4,7 @@ import type { ProfileCard } from '@domain/contract/directory';
 import { roleNames } from '@domain/rules/roles';
 import { Avatar, Row } from '@/components/ui';
 import type { RowProps } from '@/components/ui/Row';
+import { dotted } from '@/lib/words';
 
 type Described = Pick<ProfileCard, 'role' | 'department' | 'room'>;
 
@@ -14,7 +15,7 @@ export const memberFilters = [
 ] as const;
 
 export const describeMember = ({ role, department, room }: Described) =>
-  [roleNames[role], department, room].filter(Boolean).join(' · ');
+  dotted(roleNames[role], department, room);
 
 export function MemberRow({
   member,

@@ -7,11 +7,11 @@ import type { CollegeDocument } from '@domain/contract/documents';
 import { documentSections, isAlwaysSaved } from '@domain/rules/documents';
 import {
   Button,
-  Chips,
   MarkdownField,
   Notice,
   Screen,
   Scroll,
+  Segments,
   SelectField,
   TextField,
 } from '@/components/ui';
@@ -20,7 +20,8 @@ import { useEntryForm } from '@/hooks/useEntryForm';
 import { usePdfUpload } from '@/hooks/usePdfUpload';
 import { sectionLabels } from '@/lib/document-labels';
 import { fieldProblem } from '@/lib/failure';
-import { ask, toast } from '@/store/feedback.store';
+import { askToRemove } from '@/lib/questions';
+import { toast } from '@/store/feedback.store';
 import { PdfField } from './PdfField';
 
 const sections = documentSections.map(value => ({ value, label: sectionLabels[value].name }));
@@ -55,13 +56,10 @@ export function DocumentEditor({ item }: { item?: CollegeDocument }) {
   });
 
   async function confirmRemove({ id }: CollegeDocument) {
-    const accepted = await ask({
-      title: 'Remove this document?',
-      message: "Members' saved copies go too. This can't be undone.",
-      accept: 'Remove',
-      destructive: true,
-    });
-    if (!accepted) return;
+    if (
+      !(await askToRemove('this document', "Members' saved copies go too. This can't be undone."))
+    )
+      return;
     await remove(id);
     reset();
     toast('Document removed');
@@ -94,7 +92,7 @@ export function DocumentEditor({ item }: { item?: CollegeDocument }) {
             savesItself ? "Safety documents save themselves on every member's device" : undefined
           }
         />
-        <Chips label="Content" choices={kinds} value={kind} onChange={setKind} />
+        <Segments label="Content" choices={kinds} value={kind} onChange={setKind} />
         {kind === 'pdf' ? (
           <PdfField control={control} name="fileId" label="PDF" upload={upload} />
         ) : (

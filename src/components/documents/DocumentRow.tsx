@@ -2,7 +2,7 @@
 
 import { router } from 'expo-router';
 import type { DocumentSummary } from '@domain/contract/documents';
-import { Pill, Row } from '@/components/ui';
+import { Row, type PillProps } from '@/components/ui';
 import type { RowProps } from '@/components/ui/Row';
 import { useSavedCopy } from '@/hooks/useOpenDocument';
 import { editionOf, fileSize, sectionLabels } from '@/lib/document-labels';
@@ -16,15 +16,17 @@ interface Props extends Pick<RowProps, 'onPress'> {
 export function DocumentRow({ item, plain, onPress }: Props) {
   const saved = useSavedCopy(item.id);
   const { name, ...look } = sectionLabels[item.section];
-  const outOfDate = saved && saved.version < saved.latestVersion && (
-    <Pill label="Out of date" tone="warning" />
-  );
+  const pill: PillProps | false | undefined =
+    saved &&
+    (saved.version < saved.latestVersion
+      ? { label: 'Out of date', tone: 'warning' }
+      : !plain && { label: 'Saved', tone: 'success' });
   return (
     <Row
       {...look}
       title={item.title}
       caption={`${name}${item.fileSize ? ` · PDF, ${fileSize(item.fileSize)}` : ''}\n${editionOf(item)}`}
-      trailing={outOfDate || (saved && !plain ? <Pill label="Saved" tone="success" /> : undefined)}
+      pill={pill}
       onPress={onPress ?? (() => router.navigate(`/documents/${item.id}`))}
     />
   );

@@ -66,6 +66,7 @@ export function PdfReader({ uri }: { uri: string }) {
         <Inline gap="none">
           <IconButton
             label="Zoom out"
+            repeats
             icon="remove-circle-outline"
             variant="quiet"
             disabled={zoom <= ZOOM.least}
@@ -76,6 +77,7 @@ export function PdfReader({ uri }: { uri: string }) {
           </Text>
           <IconButton
             label="Zoom in"
+            repeats
             icon="add-circle-outline"
             variant="quiet"
             disabled={zoom >= ZOOM.most}

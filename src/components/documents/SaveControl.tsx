@@ -4,17 +4,12 @@ import type { DocumentSummary } from '@domain/contract/documents';
 import { isAlwaysSaved } from '@domain/rules/documents';
 import { Button, Inline, Pill, ProgressBar, Text } from '@/components/ui';
 import { removeSavedCopy, saveDocument, useSavedCopy } from '@/hooks/useOpenDocument';
-import { ask } from '@/store/feedback.store';
+import { askToRemove } from '@/lib/questions';
 import { useSaveProgress } from '@/store/saved-documents.store';
 
 export async function confirmRemoval({ id, title }: DocumentSummary) {
-  const accepted = await ask({
-    title: 'Remove the saved copy?',
-    message: `You'll need a connection to open “${title}”.`,
-    accept: 'Remove',
-    destructive: true,
-  });
-  if (accepted) await removeSavedCopy(id);
+  if (await askToRemove('the saved copy', `You'll need a connection to open “${title}”.`))
+    await removeSavedCopy(id);
 }
 
 export function SaveControl({ item }: { item: DocumentSummary }) {

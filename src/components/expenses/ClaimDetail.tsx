@@ -17,7 +17,8 @@ import {
 } from '@/components/ui';
 import { useExpense } from '@/hooks/useExpenses';
 import { dayOf, longDay, shortDay } from '@/lib/dates';
-import { dotted, expenseLooks, expensePills } from '@/lib/service-labels';
+import { expenseLooks, expensePills } from '@/lib/service-labels';
+import { dotted } from '@/lib/words';
 import { ClaimReview } from './ClaimReview';
 import { Receipt } from './Receipt';
 
@@ -83,5 +84,5 @@ export function ClaimDetail({ id }: { id: string }) {
 // Side by side where there is room for both.
 const styles = StyleSheet.create({
   halves: { alignItems: 'flex-start' },
-  half: { flexBasis: 250, flexGrow: 1 },
+  half: { flexBasis: 240, flexGrow: 1 },
 });

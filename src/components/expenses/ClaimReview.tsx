@@ -2,10 +2,18 @@
 
 import type { Expense } from '@domain/contract/expenses';
 import { expenseActions } from '@domain/rules/expenses';
-import { Button, Card, Inline, TextField } from '@/components/ui';
+import { Button, Buttons, Card, TextField } from '@/components/ui';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { useClaimActions } from '@/hooks/useExpenses';
-import { toast } from '@/store/feedback.store';
+import { ask, toast } from '@/store/feedback.store';
+
+const askToReject = () =>
+  ask({
+    title: 'Reject this claim?',
+    message: 'This is final. The member sees your note, and can copy the claim to a new draft.',
+    accept: 'Reject claim',
+    destructive: true,
+  });
 
 export function ClaimReview({ claim: { id, can } }: { claim: Expense }) {
   const { decide } = useClaimActions(id);
@@ -13,6 +21,8 @@ export function ClaimReview({ claim: { id, can } }: { claim: Expense }) {
 
   const choose = (action: Parameters<typeof decide>[0]) =>
     submitWith(async ({ note, reference }) => {
+      // Without a note there is nothing to confirm: the refusal asks for one.
+      if (action === 'reject' && note.trim() && !(await askToReject())) return false;
       await decide(action, action === 'pay' ? reference : note);
       reset();
       toast(`Claim ${expenseActions[action].done}`);
@@ -35,10 +45,10 @@ export function ClaimReview({ claim: { id, can } }: { claim: Expense }) {
           label="Note for the member"
           hint="Needed if you reject the claim"
         />
-        <Inline gap="md">
-          <Button fill variant="danger" label="Reject" onPress={choose('reject')} />
-          <Button fill label="Approve" onPress={choose('approve')} />
-        </Inline>
+        <Buttons>
+          <Button variant="danger" label="Reject" onPress={choose('reject')} />
+          <Button label="Approve" onPress={choose('approve')} />
+        </Buttons>
       </Card>
     )
   );

@@ -4,8 +4,8 @@ import { router } from 'expo-router';
 import { dollars, MOST_CLAIM_CENTS } from '@domain/rules/money';
 import {
   Button,
+  Buttons,
   DateTimeField,
-  Inline,
   ProgressBar,
   Screen,
   Scroll,
@@ -13,18 +13,11 @@ import {
   TextField,
 } from '@/components/ui';
 import { useExpenseForm } from '@/hooks/useExpenseForm';
+import { askToDelete } from '@/lib/questions';
 import { choicesOf, expenseLooks } from '@/lib/service-labels';
 import type { ExpenseDraft } from '@/store/drafts.store';
-import { ask, toast } from '@/store/feedback.store';
+import { toast } from '@/store/feedback.store';
 import { ReceiptField } from './ReceiptField';
-
-const askToDelete = () =>
-  ask({
-    title: 'Delete this draft?',
-    message: "This can't be undone.",
-    accept: 'Delete',
-    destructive: true,
-  });
 
 function backToList(message: string) {
   toast(message);
@@ -36,7 +29,7 @@ export function ExpenseEditor({ draft, isNew }: { draft: ExpenseDraft; isNew?: b
     draft,
     backToList
   );
-  const confirmDelete = async () => (await askToDelete()) && remove();
+  const confirmDelete = async () => (await askToDelete('this draft')) && remove();
   return (
     <Screen
       title={isNew ? 'New expense' : 'Draft expense'}
@@ -45,16 +38,15 @@ export function ExpenseEditor({ draft, isNew }: { draft: ExpenseDraft; isNew?: b
       footer={
         <>
           {progress !== undefined && <ProgressBar label="Uploading the receipt" share={progress} />}
-          <Inline gap="md">
+          <Buttons>
             <Button
-              fill
               variant="secondary"
               label="Save draft"
               disabled={progress !== undefined}
               onPress={save}
             />
-            <Button fill label="Submit" onPress={submit} />
-          </Inline>
+            <Button label="Submit" onPress={submit} />
+          </Buttons>
         </>
       }
     >

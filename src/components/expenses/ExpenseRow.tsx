@@ -4,17 +4,18 @@ import { router } from 'expo-router';
 import type { ExpenseSummary } from '@domain/contract/expenses';
 import { dollars } from '@domain/rules/money';
 import { excerptOf } from '@domain/rules/text';
-import { Pill, Row } from '@/components/ui';
+import { Row } from '@/components/ui';
 import type { RowProps } from '@/components/ui/Row';
 import type { ListedExpense } from '@/hooks/useExpenses';
 import { ageOf, shortDay } from '@/lib/dates';
-import { dotted, expenseLooks, expensePills } from '@/lib/service-labels';
+import { expenseLooks, expensePills } from '@/lib/service-labels';
+import { dotted } from '@/lib/words';
 
 const lookOf = ({ category, state, description }: ListedExpense, when: string | false) => ({
   icon: expenseLooks[category].icon,
   tone: expensePills[state].tone,
   caption: dotted(excerptOf(description, 60), when),
-  trailing: <Pill {...expensePills[state]} />,
+  pill: expensePills[state],
 });
 
 export function MyExpenseRow({ expense }: { expense: ListedExpense }) {

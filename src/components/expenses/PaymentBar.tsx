@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { ExpenseSummary } from '@domain/contract/expenses';
 import { dollars } from '@domain/rules/money';
 import { counted } from '@domain/rules/text';
-import { Button, Inline, Sheet, Text, TextField } from '@/components/ui';
+import { Button, Buttons, Sheet, Text, TextField } from '@/components/ui';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { usePayClaims } from '@/hooks/useExpenses';
 import { toast } from '@/store/feedback.store';
@@ -40,21 +40,21 @@ export function PaymentBar({ payable, tickedIds, onTick }: Props) {
   const ticked = payable.filter(({ id }) => tickedIds.includes(id));
   const hasAll = ticked.length > 0 && ticked.length === payable.length;
   return (
-    <Inline gap="md">
-      <Button
-        fill
-        variant="secondary"
-        label={hasAll ? 'Untick all' : 'Tick all shown'}
-        disabled={!payable.length}
-        onPress={() => onTick(hasAll ? [] : payable.map(({ id }) => id))}
-      />
-      <Button
-        fill
-        label={`Mark ${ticked.length || 'ticked'} paid`}
-        disabled={!ticked.length}
-        onPress={() => setPaying(ticked)}
-      />
+    <>
+      <Buttons>
+        <Button
+          variant="secondary"
+          label={hasAll ? 'Untick all' : 'Tick all shown'}
+          disabled={!payable.length}
+          onPress={() => onTick(hasAll ? [] : payable.map(({ id }) => id))}
+        />
+        <Button
+          label={`Mark ${ticked.length || 'ticked'} paid`}
+          disabled={!ticked.length}
+          onPress={() => setPaying(ticked)}
+        />
+      </Buttons>
       {paying && <PaymentSheet claims={paying} onClose={() => setPaying(undefined)} />}
-    </Inline>
+    </>
   );
 }

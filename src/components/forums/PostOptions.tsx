@@ -5,7 +5,8 @@ import type { Post } from '@domain/contract/forums';
 import { ActionSheet, Button, Sheet, Text, TextField } from '@/components/ui';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { usePostActions } from '@/hooks/useThread';
-import { ask, toast } from '@/store/feedback.store';
+import { askToDelete } from '@/lib/questions';
+import { toast } from '@/store/feedback.store';
 
 interface SheetProps {
   post: Post;
@@ -61,15 +62,7 @@ export function PostOptions({ post, onClose, onDeleted }: Props) {
   const { id, can, hidden } = post;
 
   const confirmDelete = async () => {
-    if (
-      !(await ask({
-        title: 'Delete this post?',
-        message: "This can't be undone.",
-        accept: 'Delete',
-        destructive: true,
-      }))
-    )
-      return;
+    if (!(await askToDelete('this post'))) return;
     await remove(id);
     toast('Post deleted');
     onDeleted(post);

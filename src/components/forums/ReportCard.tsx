@@ -2,7 +2,17 @@
 
 import { router } from 'expo-router';
 import type { Report } from '@domain/contract/forums';
-import { Button, Byline, Card, IconButton, Inline, Notice, Pill, Text } from '@/components/ui';
+import {
+  Button,
+  Buttons,
+  Byline,
+  Card,
+  IconButton,
+  Inline,
+  Notice,
+  Pill,
+  Text,
+} from '@/components/ui';
 import { useCloseReport } from '@/hooks/useReports';
 import { dayAndTime } from '@/lib/dates';
 import { toast } from '@/store/feedback.store';
@@ -49,17 +59,14 @@ export function ReportCard({ report }: { report: Report }) {
         icon="flag-outline"
         message={`Reported by ${reporter.name}, ${dayAndTime(report.createdAt)}${reason && `\n${reason}`}`}
       />
-      <Inline gap="md">
+      <Buttons>
         <Button
-          fill
           variant="secondary"
           label={isShowing ? 'Leave it up' : 'Close report'}
           onPress={() => close(false)}
         />
-        {isShowing && (
-          <Button fill variant="danger" label="Hide post" onPress={() => close(true)} />
-        )}
-      </Inline>
+        {isShowing && <Button variant="danger" label="Hide post" onPress={() => close(true)} />}
+      </Buttons>
     </Card>
   );
 }

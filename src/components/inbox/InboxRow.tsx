@@ -1,11 +1,11 @@
 // One notification. Opening its screen marks it as read.
 
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
 import type { InboxItem } from '@domain/contract/notifications';
-import { Column, Pill, Row, Text } from '@/components/ui';
+import { Row } from '@/components/ui';
 import { recency } from '@/lib/dates';
 import { categoryLabels } from '@/lib/notification-labels';
+import { dotted } from '@/lib/words';
 
 const safety = { icon: 'warning-outline', tone: 'danger' } as const;
 
@@ -16,18 +16,10 @@ export function InboxRow({ item }: { item: InboxItem }) {
       icon={icon}
       tone={tone}
       title={item.title}
-      caption={item.body}
+      caption={dotted(recency(item.createdAt), item.body)}
       onPress={() => router.navigate(item.link)}
-      trailing={
-        <Column gap="xs" style={styles.end}>
-          <Text variant="caption" color="muted">
-            {recency(item.createdAt)}
-          </Text>
-          {!item.readAt && <Pill label="New" tone="brand" />}
-        </Column>
-      }
+      pill={!item.readAt && { label: 'New', tone: 'brand' }}
+      trailing={false}
     />
   );
 }
-
-const styles = StyleSheet.create({ end: { alignItems: 'flex-end' } });

@@ -178,6 +178,9 @@ const sections: ManageSection[] = [
   },
 ];
 
+export const sectionAt = (path: string) =>
+  sections.find(({ href }) => `${path}/`.startsWith(`${href}/`));
+
 /** Those that this staff member may open, with their live captions. */
 export function useManageSections() {
   const { role } = useMe();

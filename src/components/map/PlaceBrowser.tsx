@@ -60,7 +60,11 @@ export function PlaceBrowser({ selectedId, onSelect }: Props) {
     <>
       <Inline style={styles.search}>
         <Column fill>
-          <SearchBox label="Search buildings and rooms" onSearch={setWords} />
+          <SearchBox
+            label="Search buildings and rooms"
+            placeholder="Building or room"
+            onSearch={setWords}
+          />
         </Column>
         {!here && <IconButton label="Show my location" icon="locate-outline" onPress={request} />}
       </Inline>

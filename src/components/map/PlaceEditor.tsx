@@ -11,7 +11,8 @@ import { useMyLocation } from '@/hooks/useMyLocation';
 import { usePlaceActions, usePlaces } from '@/hooks/usePlaces';
 import { numberFrom } from '@/lib/form-values';
 import { boundsOf, type Point } from '@/lib/geography';
-import { ask, toast } from '@/store/feedback.store';
+import { askToRemove } from '@/lib/questions';
+import { toast } from '@/store/feedback.store';
 import { CampusMap } from './CampusMap';
 import { categoryIcons } from './pins';
 
@@ -66,10 +67,7 @@ export function PlaceEditor({ place }: { place?: Place }) {
   const confirmRemoval = (id: string) =>
     submitWith(async () => {
       const message = 'Its pin leaves the map, and past events no longer name it.';
-      if (
-        !(await ask({ title: 'Remove this place?', message, accept: 'Remove', destructive: true }))
-      )
-        return false;
+      if (!(await askToRemove('this place', message))) return false;
       await remove(id);
       finish('Place removed');
     });

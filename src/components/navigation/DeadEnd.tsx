@@ -8,7 +8,7 @@ export function DeadEnd(props: PlaceholderProps) {
   const styles = useStyles();
   return (
     <ScrollView role="main" style={styles.page} contentContainerStyle={styles.centre}>
-      <Placeholder {...props} />
+      <Placeholder {...props} heading={1} />
     </ScrollView>
   );
 }

@@ -1,21 +1,32 @@
 // A stack of screens, with a side rail on wide screens.
 
 import { router, Stack, usePathname } from 'expo-router';
+import { type ComponentProps } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CountBadge, Hairline, Icon, Inline, Logo, Text, Touchable } from '@/components/ui';
+import { CountBadge, Icon, Inline, Logo, Text, Touchable } from '@/components/ui';
+import { OnRail } from '@/hooks/useGoBack';
 import { radius, size, space, themedStyles, useIsWide } from '@/theme';
-import type { Destination } from './destinations';
+import { tabs, type Destination } from './destinations';
+
+/** The rail closes the screen that it leaves, so that screens don't pile up. A home stays, for Back. */
+function travel(from: string, to: string) {
+  if (from === to) return;
+  const staysBeneath = from === '/manage' ? to !== '/' : tabs.some(({ href }) => href === from);
+  if (staysBeneath) router.navigate(to);
+  else router.dismissTo(to);
+}
 
 function RailLink({ label, icon, count, active, href }: Destination & { active?: boolean }) {
   const styles = useStyles();
+  const path = usePathname();
   const ink = active ? ({ tone: 'brand' } as const) : ({ color: 'secondary' } as const);
   return (
     <Touchable
       role="link"
       aria-label={count ? `${label}, ${count} waiting` : label}
       aria-current={active && 'page'}
-      onPress={() => router.navigate(href)}
+      onPress={() => travel(path, href)}
       style={[styles.link, active && styles.active]}
     >
       <Icon name={icon} {...ink} />
@@ -37,7 +48,9 @@ function Rail({ destinations, exit }: Props) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const path = `${usePathname()}/`;
-  const current = destinations.findLast(({ href }) => path.startsWith(`${href}/`));
+  const current = destinations.findLast(({ href, leadsTo = [] }) =>
+    [href, ...leadsTo].some(start => path.startsWith(`${start}/`))
+  );
   return (
     <View role="navigation" style={[styles.rail, { paddingTop: top }]}>
       <ScrollView contentContainerStyle={styles.links}>
@@ -48,20 +61,29 @@ function Rail({ destinations, exit }: Props) {
         {destinations.map(destination => (
           <RailLink key={destination.href} {...destination} active={destination === current} />
         ))}
-        {exit && <Hairline />}
-        {exit && <RailLink {...exit} />}
       </ScrollView>
+      {exit && (
+        <View style={styles.exit}>
+          <RailLink {...exit} />
+        </View>
+      )}
     </View>
   );
 }
 
-export function RailStack(props: Props) {
+export function RailStack({
+  screenLayout,
+  ...rail
+}: Props & Pick<ComponentProps<typeof Stack>, 'screenLayout'>) {
   const styles = useStyles();
+  const [wide, path] = [useIsWide(), usePathname()];
   return (
     <View style={styles.frame}>
-      {useIsWide() && <Rail {...props} />}
+      {wide && <Rail {...rail} />}
       <View style={styles.fill}>
-        <Stack screenOptions={{ headerShown: false }} />
+        <OnRail value={wide && rail.destinations.some(({ href }) => href === path)}>
+          <Stack screenOptions={{ headerShown: false }} screenLayout={screenLayout} />
+        </OnRail>
       </View>
     </View>
   );
@@ -76,8 +98,9 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
-  links: { gap: 2, padding: space.md },
-  brand: { padding: space.sm, marginBottom: space.md },
+  links: { padding: space.md },
+  exit: { padding: space.md, borderTopWidth: 1, borderColor: colors.line },
+  brand: { padding: space.sm, marginBottom: space.xs },
   link: {
     minHeight: size.touch,
     flexDirection: 'row',

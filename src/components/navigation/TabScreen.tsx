@@ -2,7 +2,7 @@
 
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, CountBadge, Gradient, IconButton, Inline, Page, Text } from '@/components/ui';
 import { column } from '@/components/ui/Scroll';
@@ -29,10 +29,13 @@ function InboxBell() {
 export function TabScreen({
   title,
   overline,
+  onRefresh,
   children,
 }: {
   title: string;
   overline: string;
+  /** Gives a button in a browser, where lists can't be pulled. */
+  onRefresh?: () => Promise<unknown>;
   children: ReactNode;
 }) {
   const { top, bottom } = useSafeAreaInsets();
@@ -47,6 +50,9 @@ export function TabScreen({
             {title}
           </Text>
         </Column>
+        {onRefresh && Platform.OS === 'web' && (
+          <IconButton label="Refresh" icon="refresh" variant="onHeader" onPress={onRefresh} />
+        )}
         <InboxBell />
       </Inline>
     </Gradient>

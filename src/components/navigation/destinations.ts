@@ -7,16 +7,26 @@ export interface Destination {
   label: string;
   icon: IconName;
   count?: number;
+  /** Other paths under which the rail marks it as current. */
+  leadsTo?: string[];
 }
 
 export const tabs: (Destination & { name: string; activeIcon: IconName })[] = [
-  { name: 'index', href: '/', label: 'Feed', icon: 'newspaper-outline', activeIcon: 'newspaper' },
+  {
+    name: 'index',
+    href: '/',
+    label: 'Feed',
+    icon: 'newspaper-outline',
+    activeIcon: 'newspaper',
+    leadsTo: ['/news', '/forums', '/threads'],
+  },
   {
     name: 'schedule',
     href: '/schedule',
     label: 'Schedule',
     icon: 'calendar-outline',
     activeIcon: 'calendar',
+    leadsTo: ['/events'],
   },
   {
     name: 'services',
@@ -24,6 +34,7 @@ export const tabs: (Destination & { name: string; activeIcon: IconName })[] = [
     label: 'Services',
     icon: 'grid-outline',
     activeIcon: 'grid',
+    leadsTo: ['/counselling', '/requests', '/cases', '/expenses'],
   },
   {
     name: 'resources',
@@ -31,6 +42,7 @@ export const tabs: (Destination & { name: string; activeIcon: IconName })[] = [
     label: 'Resources',
     icon: 'library-outline',
     activeIcon: 'library',
+    leadsTo: ['/directory', '/documents', '/safety', '/map'],
   },
   {
     name: 'profile',

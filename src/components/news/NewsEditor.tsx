@@ -7,8 +7,8 @@ import { fileUrl } from '@domain/rules/addresses';
 import { limits } from '@domain/rules/limits';
 import {
   Button,
+  Buttons,
   Group,
-  Inline,
   MarkdownField,
   PhotosField,
   Screen,
@@ -19,6 +19,7 @@ import {
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { usePhotoUploads } from '@/hooks/useFiles';
 import { useNewsActions } from '@/hooks/useNews';
+import { askToDelete } from '@/lib/questions';
 import { ask, toast } from '@/store/feedback.store';
 
 const valuesOf = (item?: NewsItem) => ({
@@ -71,15 +72,7 @@ export function NewsEditor({ item }: { item?: NewsItem }) {
     });
 
   async function confirmDelete({ id }: NewsItem) {
-    if (
-      !(await ask({
-        title: 'Delete this item?',
-        message: "This can't be undone.",
-        accept: 'Delete',
-        destructive: true,
-      }))
-    )
-      return;
+    if (!(await askToDelete('this item'))) return;
     await remove(id);
     reset();
     toast('Item deleted');
@@ -94,21 +87,19 @@ export function NewsEditor({ item }: { item?: NewsItem }) {
         item && { label: 'Delete', icon: 'trash-outline', onPress: () => confirmDelete(item) },
       ]}
       footer={
-        <Inline gap="md">
+        <Buttons>
           <Button
-            fill
             variant="secondary"
             label={isLive ? 'Unpublish' : 'Save draft'}
             disabled={uploads.uploading}
             onPress={saveAs('draft')}
           />
           <Button
-            fill
             label={isLive ? 'Save changes' : 'Publish'}
             disabled={uploads.uploading}
             onPress={saveAs('published')}
           />
-        </Inline>
+        </Buttons>
       }
     >
       <Scroll>

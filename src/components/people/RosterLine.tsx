@@ -3,7 +3,7 @@
 import type { RosterMember, RosterReport } from '@domain/contract/people';
 import { rosterFields } from '@domain/rules/roster';
 import { describeMember } from '@/components/directory/MemberRow';
-import { Avatar, Icon, Pill, Row, Touchable } from '@/components/ui';
+import { Avatar, Row, TickBox } from '@/components/ui';
 
 export type RosterList = keyof RosterReport;
 type Line = RosterReport[RosterList][number];
@@ -17,7 +17,7 @@ const changesOf = (before: RosterMember, after: RosterMember) =>
 interface Props {
   line: Line;
   ticked: boolean;
-  /** Makes the line a tick box. */
+  /** Gives the line a tick box. */
   onTick?: () => void;
 }
 
@@ -42,22 +42,13 @@ export function RosterLine({ line, ticked, onTick }: Props) {
       <Row
         {...words}
         leading={<Avatar person={{ ...line, photoUrl: null }} />}
-        trailing={'row' in line && <Pill label={`Row ${line.row}`} />}
+        pill={'row' in line && { label: `Row ${line.row}` }}
       />
     );
   }
   return (
-    <Touchable role="checkbox" aria-checked={ticked} onPress={onTick}>
-      <Row
-        {...words}
-        leading={
-          <Icon
-            name={ticked ? 'checkbox' : 'square-outline'}
-            size={26}
-            color={ticked ? 'brand' : 'muted'}
-          />
-        }
-      />
-    </Touchable>
+    <TickBox label={`${line.name}, ${line.email}`} ticked={ticked} onChange={onTick}>
+      <Row {...words} />
+    </TickBox>
   );
 }

@@ -17,7 +17,7 @@ import {
 } from '@/components/ui';
 import { usePeopleActions } from '@/hooks/usePeople';
 import { toast } from '@/store/feedback.store';
-import { askAboutStanding } from './questions';
+import { askAboutStanding } from './standing';
 import { RosterLine, type RosterList } from './RosterLine';
 
 const lists: Record<RosterList, { label: string; about: string }> = {

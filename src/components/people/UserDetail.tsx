@@ -8,9 +8,14 @@ import { Portrait } from '@/components/profile/Portrait';
 import { Group, Loaded, Pill, Row, Scroll, SwitchRow, Text } from '@/components/ui';
 import { usePeopleActions, useUser } from '@/hooks/usePeople';
 import { ask } from '@/store/feedback.store';
-import { askAboutStanding } from './questions';
-import { StandingPill } from './StandingPill';
+import { askAboutStanding, standingPillOf } from './standing';
 import { UserSheet } from './UserSheet';
+
+function Standing({ user }: { user: User }) {
+  const pill = standingPillOf(user);
+  if (pill) return <Pill {...pill} />;
+  return !user.hasSignedIn && <Pill label="Hasn't signed in yet" tone="info" />;
+}
 
 function AccessActions({ user: { id, name, email, active } }: { user: User }) {
   const { change, retire } = usePeopleActions();
@@ -72,11 +77,7 @@ export function UserDetail({ id }: { id: string }) {
               <Text color="secondary" centered selectable>
                 {user.email}
               </Text>
-              {user.active ? (
-                !user.hasSignedIn && <Pill label="Hasn't signed in yet" tone="info" />
-              ) : (
-                <StandingPill user={user} />
-              )}
+              <Standing user={user} />
             </Portrait>
             <Group>
               {user.can.edit && (

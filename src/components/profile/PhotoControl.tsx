@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { ActionSheet, Button } from '@/components/ui';
 import { usePhotoUploads } from '@/hooks/useFiles';
 import { useChangeMe, useMe } from '@/hooks/useMe';
+import { askToRemove } from '@/lib/questions';
 import type { PhotoSource } from '@/services/picker.service';
 
 export function PhotoControl() {
@@ -34,7 +35,9 @@ export function PhotoControl() {
               label: 'Remove photo',
               icon: 'trash-outline',
               tone: 'danger',
-              run: () => changeMe({ photoId: null }),
+              run: async () =>
+                (await askToRemove('your photo', 'Your initials show in its place.')) &&
+                changeMe({ photoId: null }),
             },
           ]}
         />

@@ -2,7 +2,7 @@
 
 import { openSettings } from 'expo-linking';
 import { notifyCategories } from '@domain/rules/notifications';
-import { Button, Group, Notice, Pill, Row, Section, SwitchRow, Text } from '@/components/ui';
+import { Button, Group, Notice, Row, Section, SwitchRow, Text } from '@/components/ui';
 import { useChangeMe, useMe } from '@/hooks/useMe';
 import { usePushDenied } from '@/hooks/usePush';
 import { categoryLabels } from '@/lib/notification-labels';
@@ -34,7 +34,7 @@ export function PushSettings() {
           tone="danger"
           title="Safety"
           caption="Emergencies and roll calls"
-          trailing={<Pill label="Always on" />}
+          pill={{ label: 'Always on' }}
         />
         {notifyCategories.map(category => {
           const { name, covers, ...look } = categoryLabels[category];

@@ -11,7 +11,6 @@ import {
   type Choice,
   type IconName,
 } from '@/components/ui';
-import { askToDiscard, UnsavedParts } from '@/hooks/useLeaveWarning';
 import type { PagedRead } from '@/hooks/useRead';
 
 export function useQueueView<Filter extends string>(
@@ -50,11 +49,6 @@ export function QueueScreen<Filter extends string, Item extends { id: string }>(
   ...screen
 }: Props<Filter, Item>) {
   const { selectedId, select } = useSelection(id => `/manage/${noun}s/${id}`);
-  const [unsavedParts] = useState(() => new Set<string>());
-
-  async function open(id: string) {
-    if (id !== selectedId && (!unsavedParts.size || (await askToDiscard()))) select(id);
-  }
 
   const list = (
     <PagedList
@@ -72,7 +66,7 @@ export function QueueScreen<Filter extends string, Item extends { id: string }>(
         </>
       }
       renderItem={item =>
-        renderRow(item, { selected: item.id === selectedId, onPress: () => open(item.id) })
+        renderRow(item, { selected: item.id === selectedId, onPress: () => select(item.id) })
       }
       empty={
         view.query.q
@@ -83,14 +77,12 @@ export function QueueScreen<Filter extends string, Item extends { id: string }>(
   );
 
   return (
-    <Screen {...screen}>
-      <UnsavedParts value={unsavedParts}>
-        <SplitView
-          list={list}
-          detail={selectedId && <Detail key={selectedId} id={selectedId} />}
-          unselected={{ icon, title: `No ${noun} chosen`, message: 'Choose one to work on it.' }}
-        />
-      </UnsavedParts>
+    <Screen split {...screen}>
+      <SplitView
+        list={list}
+        detail={selectedId && <Detail key={selectedId} id={selectedId} />}
+        unselected={{ icon, title: `No ${noun} chosen`, message: 'Choose one to work on it.' }}
+      />
     </Screen>
   );
 }

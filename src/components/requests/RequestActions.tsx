@@ -2,7 +2,7 @@
 
 import type { ServiceRequest } from '@domain/contract/requests';
 import { closingTime, type RequestState } from '@domain/rules/requests';
-import { Button, Card, Inline, Notice, Select, TextField } from '@/components/ui';
+import { Button, Buttons, Card, Notice, Select, TextField } from '@/components/ui';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { useAllStaff } from '@/hooks/useQueues';
 import { useRequestActions } from '@/hooks/useRequests';
@@ -72,15 +72,14 @@ export function RequestActions({ request }: { request: ServiceRequest }) {
         label={can.assign ? 'Update for the member' : 'Comment for staff'}
         style={{ minHeight: 80 }}
       />
-      <Inline gap="md">
+      <Buttons>
         <Button
-          fill
           variant="secondary"
           label={can.assign ? 'Send update' : 'Send comment'}
           onPress={send()}
         />
-        {next && <Button fill label={moveLabel(state, next)} onPress={send(next)} />}
-      </Inline>
+        {next && <Button label={moveLabel(state, next)} onPress={send(next)} />}
+      </Buttons>
       {further && (
         <Button variant="plain" label={moveLabel(state, further)} onPress={send(further)} />
       )}

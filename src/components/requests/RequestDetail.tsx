@@ -18,7 +18,8 @@ import {
 } from '@/components/ui';
 import { useRequest } from '@/hooks/useRequests';
 import { dayAndTime } from '@/lib/dates';
-import { dotted, requestLooks, requestPills, urgentPill } from '@/lib/service-labels';
+import { requestLooks, requestPills, urgentPill } from '@/lib/service-labels';
+import { dotted } from '@/lib/words';
 import { RequestActions } from './RequestActions';
 
 function Summary({ request }: { request: ServiceRequest }) {

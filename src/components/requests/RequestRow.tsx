@@ -3,9 +3,10 @@
 import { router } from 'expo-router';
 import type { RequestSummary } from '@domain/contract/requests';
 import type { QueueRowProps } from '@/components/queues/QueueScreen';
-import { Pill, Row } from '@/components/ui';
+import { Row } from '@/components/ui';
 import { ageOf, recency } from '@/lib/dates';
-import { dotted, requestLooks, requestPills, urgentPill } from '@/lib/service-labels';
+import { requestLooks, requestPills, urgentPill } from '@/lib/service-labels';
+import { dotted } from '@/lib/words';
 
 export function MyRequestRow({ request }: { request: RequestSummary }) {
   const { icon, tone } = requestLooks[request.category];
@@ -14,7 +15,7 @@ export function MyRequestRow({ request }: { request: RequestSummary }) {
       {...{ icon, tone }}
       title={request.title}
       caption={dotted(request.location, recency(request.createdAt))}
-      trailing={<Pill {...requestPills[request.state]} />}
+      pill={requestPills[request.state]}
       onPress={() => router.navigate(`/requests/${request.id}`)}
     />
   );
@@ -32,7 +33,7 @@ export function QueuedRequestRow({ request, ...row }: { request: RequestSummary 
       tone={isUrgent ? 'danger' : tone}
       title={request.title}
       caption={dotted(location, when, assignee?.name)}
-      trailing={<Pill {...(isUrgent ? urgentPill : requestPills[request.state])} />}
+      pill={isUrgent ? urgentPill : requestPills[request.state]}
     />
   );
 }

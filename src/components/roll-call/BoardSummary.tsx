@@ -1,11 +1,10 @@
 // A roll call's message and live counts.
 
-import { StyleSheet, View } from 'react-native';
 import type { RollCallBoard } from '@domain/contract/roll-calls';
 import { answerNames } from '@domain/rules/roll-calls';
-import { Card, Inline, Notice, Text } from '@/components/ui';
+import { Card, Counts, Notice, Text } from '@/components/ui';
 import { dayAndTime, timeOf } from '@/lib/dates';
-import { radius, space, usePalette } from '@/theme';
+import { dotted } from '@/lib/words';
 
 const tallies = [
   ['needHelp', answerNames.need_help, 'danger'],
@@ -15,7 +14,6 @@ const tallies = [
 ] as const;
 
 export function BoardSummary({ board }: { board: RollCallBoard }) {
-  const { tones } = usePalette();
   const { counts, unreachable, remindedAt, endedAt } = board;
   const history = [
     `Started by ${board.startedBy.name}, ${dayAndTime(board.startedAt)}`,
@@ -24,28 +22,11 @@ export function BoardSummary({ board }: { board: RollCallBoard }) {
   ];
   return (
     <>
-      <Inline wrap>
-        {tallies.map(([key, label, tone]) => (
-          <View
-            key={key}
-            accessible
-            role="img"
-            aria-label={`${label}: ${counts[key]}`}
-            style={[styles.tally, { backgroundColor: tones[tone].tint }]}
-          >
-            <Text variant="title" tone={tone}>
-              {counts[key]}
-            </Text>
-            <Text variant="tag" tone={tone}>
-              {label}
-            </Text>
-          </View>
-        ))}
-      </Inline>
+      <Counts counts={tallies.map(([key, label, tone]) => ({ label, tone, count: counts[key] }))} />
       <Card>
         <Text variant="row">{board.message}</Text>
         <Text variant="caption" color="muted">
-          {history.filter(Boolean).join(' · ')}
+          {dotted(...history)}
         </Text>
       </Card>
       {unreachable > 0 && !endedAt && (
@@ -58,13 +39,3 @@ export function BoardSummary({ board }: { board: RollCallBoard }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tally: {
-    flexGrow: 1,
-    minWidth: 64,
-    alignItems: 'center',
-    padding: space.sm,
-    borderRadius: radius.card,
-  },
-});

@@ -3,8 +3,9 @@
 import { StyleSheet } from 'react-native';
 import type { RollCallEntry } from '@domain/contract/roll-calls';
 import { answerNames } from '@domain/rules/roll-calls';
-import { Avatar, Pill, Row, Text } from '@/components/ui';
+import { Avatar, Row, Text } from '@/components/ui';
 import { timeOf } from '@/lib/dates';
+import { dotted } from '@/lib/words';
 import { space } from '@/theme';
 import { answerLooks } from './answers';
 
@@ -20,13 +21,11 @@ export function EntryRow({ entry, onPress }: { entry: RollCallEntry; onPress?: (
       <Row
         leading={<Avatar person={entry} />}
         title={entry.name}
-        caption={details.filter(Boolean).join(' · ')}
-        trailing={
-          <Pill
-            label={answerNames[answer ?? 'unanswered']}
-            tone={answer ? answerLooks[answer].tone : 'warning'}
-          />
-        }
+        caption={dotted(...details)}
+        pill={{
+          label: answerNames[answer ?? 'unanswered'],
+          tone: answer ? answerLooks[answer].tone : 'warning',
+        }}
         onPress={onPress}
       />
       {note ? (

@@ -5,6 +5,7 @@ import type { Person } from '@domain/contract/fields';
 import { dialable } from '@domain/rules/duty';
 import { Avatar, IconSquare, Row } from '@/components/ui';
 import { openLink } from '@/lib/links';
+import { dotted } from '@/lib/words';
 
 export const dial = (phone: string) => openLink(`tel:${dialable(phone)}`);
 
@@ -22,7 +23,7 @@ export function CallRow({
   return (
     <Row
       title={title}
-      caption={[phone, detail].filter(Boolean).join(' · ')}
+      caption={dotted(phone, detail)}
       leading={person && <Avatar person={person} />}
       trailing={
         <View role="img" aria-label="Call">

@@ -4,7 +4,7 @@ import type { EmergencyContact } from '@domain/contract/duty';
 import { Button, Sheet, TextField } from '@/components/ui';
 import { useContactActions } from '@/hooks/useDuty';
 import { useEntryForm } from '@/hooks/useEntryForm';
-import { ask } from '@/store/feedback.store';
+import { askToRemove } from '@/lib/questions';
 
 export function ContactSheet({
   contact,
@@ -18,15 +18,7 @@ export function ContactSheet({
   const { control, isDirty, submitWith } = useEntryForm({ name, phone, note });
 
   async function confirmRemove(id: string) {
-    if (
-      !(await ask({
-        title: `Remove ${name}?`,
-        message: 'Members will no longer see this number.',
-        accept: 'Remove',
-        destructive: true,
-      }))
-    )
-      return;
+    if (!(await askToRemove(name, 'Members will no longer see this number.'))) return;
     await remove(id);
     onClose();
   }

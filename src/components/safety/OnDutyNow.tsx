@@ -3,15 +3,13 @@
 import { emergencyNumber } from '@domain/rules/duty';
 import { Group, Row } from '@/components/ui';
 import { useOnDuty } from '@/hooks/useDuty';
-import { dayAndTime, dayOf, timeOf, today } from '@/lib/dates';
+import { whenOf } from '@/lib/dates';
 import { CallRow } from './CallRow';
-
-const when = (instant: string) => (dayOf(instant) === today() ? timeOf : dayAndTime)(instant);
 
 export function OnDutyNow() {
   const { current, next } = useOnDuty();
   if (!current) return null;
-  const handover = next ? `${next.person.name} is on from ${when(next.startsAt)}. ` : '';
+  const handover = next ? `${next.person.name} is on from ${whenOf(next.startsAt)}. ` : '';
   return (
     <Group>
       {current.map(({ id, person, phone, endsAt }) => (
@@ -20,7 +18,7 @@ export function OnDutyNow() {
           title={`On duty now: ${person.name}`}
           person={person}
           phone={phone}
-          detail={`until ${when(endsAt)}`}
+          detail={`until ${whenOf(endsAt)}`}
         />
       ))}
       {!current.length && (

@@ -19,7 +19,7 @@ import { useMe } from '@/hooks/useMe';
 import { useAllStaff } from '@/hooks/useQueues';
 import { clockOf, dayOf, today } from '@/lib/dates';
 import { instantFrom } from '@/lib/form-values';
-import { ask } from '@/store/feedback.store';
+import { askToRemove } from '@/lib/questions';
 
 const valuesOf = ({ person, phone, startsAt, endsAt }: Shift) => ({
   userId: person.id,
@@ -68,15 +68,8 @@ export function ShiftSheet({ shift, usualPhone, onClose }: Props) {
   });
 
   async function confirmRemove({ id, person }: Shift, scope: 'one' | 'following') {
-    const title = scope === 'one' ? 'Remove this shift?' : 'Remove this and later weeks?';
-    if (
-      !(await ask({
-        title,
-        message: `Members will no longer be sent to ${person.name} then.`,
-        accept: 'Remove',
-        destructive: true,
-      }))
-    )
+    const what = scope === 'one' ? 'this shift' : 'this and later weeks';
+    if (!(await askToRemove(what, `Members will no longer be sent to ${person.name} then.`)))
       return;
     await remove(id, scope);
     onClose();

@@ -4,8 +4,9 @@ import { useState } from 'react';
 import type { Attendee, CollegeEvent } from '@domain/contract/events';
 import type { Person } from '@domain/contract/fields';
 import { ordinal, seatsLeft } from '@domain/rules/events';
-import { Avatar, Group, Loaded, Notice, Pill, Row, SearchBox, Sheet } from '@/components/ui';
+import { Avatar, Group, Loaded, Notice, Row, SearchBox, Sheet } from '@/components/ui';
 import { useAttendeeActions, useMemberSearch } from '@/hooks/useAttendees';
+import { dotted } from '@/lib/words';
 import { toast } from '@/store/feedback.store';
 
 interface Props {
@@ -40,9 +41,9 @@ export function AddAttendeeSheet({ event, listed, onClose }: Props) {
                 key={member.id}
                 leading={<Avatar person={member} />}
                 title={member.name}
-                caption={[member.room, member.department].filter(Boolean).join(' · ')}
+                caption={dotted(member.room, member.department)}
                 {...(listed.some(({ userId }) => userId === member.id)
-                  ? { trailing: <Pill label="On the list" /> }
+                  ? { pill: { label: 'On the list' } }
                   : { onPress: () => choose(member) })}
               />
             ))}

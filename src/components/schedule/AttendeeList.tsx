@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import type { CollegeEvent } from '@domain/contract/events';
 import { listProblem } from '@domain/rules/events';
-import { Button, Inline, Loaded, PagedList, Scroll, Section, Text } from '@/components/ui';
+import { Button, Buttons, Loaded, PagedList, Scroll, Section, Text } from '@/components/ui';
 import { useAttendeeActions, useAttendees } from '@/hooks/useAttendees';
 import { useEvent } from '@/hooks/useEvents';
 import { AddAttendeeSheet } from './AddAttendeeSheet';
@@ -26,16 +26,14 @@ function Attendees({ event }: { event: CollegeEvent }) {
         header={
           <>
             <EventSummary event={event} />
-            <Inline>
+            <Buttons>
               <Button
-                fill
                 variant="secondary"
                 icon="create-outline"
                 label="Edit"
                 onPress={() => router.navigate(`/manage/events/${event.id}/edit`)}
               />
               <Button
-                fill
                 variant="secondary"
                 icon="person-add-outline"
                 label="Add"
@@ -44,14 +42,13 @@ function Attendees({ event }: { event: CollegeEvent }) {
                 onPress={() => setAdding(true)}
               />
               <Button
-                fill
                 variant="secondary"
                 icon="download-outline"
                 label="CSV"
                 spokenLabel="Export CSV"
                 onPress={exportList}
               />
-            </Inline>
+            </Buttons>
             <Section
               title="Attendees"
               action={

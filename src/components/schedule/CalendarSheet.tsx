@@ -2,7 +2,7 @@
 
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
-import { Button, Inline, Loaded, Sheet, Text, TextBox } from '@/components/ui';
+import { Button, Buttons, Loaded, Sheet, Text, TextBox } from '@/components/ui';
 import { useCalendarLink } from '@/hooks/useCalendarLink';
 import { ask, toast } from '@/store/feedback.store';
 
@@ -43,10 +43,10 @@ export function CalendarSheet({ onClose }: { onClose: () => void }) {
                 icon="calendar-outline"
                 onPress={() => subscribe(url)}
               />
-              <Inline gap="md">
-                <Button fill variant="secondary" label="Copy link" onPress={() => copy(url)} />
-                <Button fill variant="danger" label="Reset link" onPress={reset} />
-              </Inline>
+              <Buttons>
+                <Button variant="secondary" label="Copy link" onPress={() => copy(url)} />
+                <Button variant="danger" label="Reset link" onPress={reset} />
+              </Buttons>
             </>
           ) : (
             <Button label="Make my link" onPress={renew} />

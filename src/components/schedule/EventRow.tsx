@@ -2,7 +2,7 @@
 
 import { StyleSheet, View } from 'react-native';
 import type { CollegeEvent } from '@domain/contract/events';
-import { Pill, Row, Text } from '@/components/ui';
+import { Row, Text } from '@/components/ui';
 import { dayOf, timeOf } from '@/lib/dates';
 import { kindLooks, lengthOf, scarcityOf, standingOf } from '@/lib/schedule';
 
@@ -37,7 +37,7 @@ export function EventRow({ event, day, ...row }: Props) {
           ) : null}
         </View>
       }
-      trailing={pill && <Pill {...pill} />}
+      pill={pill}
     />
   );
 }

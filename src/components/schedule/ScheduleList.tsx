@@ -15,6 +15,7 @@ import {
   Inline,
   PagedList,
   Section,
+  Segments,
   Text,
 } from '@/components/ui';
 import { useAgenda, useMonth } from '@/hooks/useEvents';
@@ -24,7 +25,11 @@ import { space } from '@/theme';
 import { EventRow } from './EventRow';
 import { filters, FilterSheet } from './FilterSheet';
 import { MonthGrid } from './MonthGrid';
-import { ViewSwitch, type ScheduleView } from './ViewSwitch';
+
+const views = [
+  { value: 'month', label: 'Month' },
+  { value: 'agenda', label: 'Agenda' },
+];
 
 interface Props {
   day: string;
@@ -46,15 +51,17 @@ function MonthStepper({ month, onChooseDay }: { month: string } & Pick<Props, 'o
         variant="quiet"
         icon="chevron-back"
         label="Previous month"
+        repeats
         onPress={() => step(-1)}
       />
-      <Text variant="row" heading={2} aria-live="polite">
+      <Text variant="row" heading={2} aria-live="polite" style={styles.month}>
         {formatDay(`${month}-01`, 'MMM yyyy')}
       </Text>
       <IconButton
         variant="quiet"
         icon="chevron-forward"
         label="Next month"
+        repeats
         onPress={() => step(1)}
       />
     </Inline>
@@ -63,17 +70,17 @@ function MonthStepper({ month, onChooseDay }: { month: string } & Pick<Props, 'o
 
 export function ScheduleList({ day, onChooseDay, selectedId, onOpen, actions }: Props) {
   const [filter, setFilter] = useState<EventFilter>('all');
-  const [view, setView] = useState<ScheduleView>('Month');
+  const [view, setView] = useState('month');
   const [filtering, setFiltering] = useState(false);
   const month = useMonth(monthOf(day), filter);
   const agenda = useAgenda(filter);
-  const inMonth = view === 'Month';
+  const inMonth = view === 'month';
 
   const header = (
     <>
       <Chips label="Show" choices={filters} value={filter} onChange={setFilter} />
       <Card style={styles.calendar}>
-        <Inline spread wrap>
+        <Inline gap="none" spread wrap>
           {inMonth ? (
             <MonthStepper month={monthOf(day)} onChooseDay={onChooseDay} />
           ) : (
@@ -81,7 +88,7 @@ export function ScheduleList({ day, onChooseDay, selectedId, onOpen, actions }: 
               Coming up
             </Text>
           )}
-          <ViewSwitch value={view} onChange={setView} />
+          <Segments label="View" choices={views} value={view} onChange={setView} />
         </Inline>
         {inMonth && <MonthGrid weeks={month.weeks} chosenDay={day} onChoose={onChooseDay} />}
       </Card>
@@ -142,6 +149,7 @@ export function ScheduleList({ day, onChooseDay, selectedId, onOpen, actions }: 
 
 const styles = StyleSheet.create({
   calendar: { padding: space.sm },
+  month: { marginHorizontal: -space.xs, pointerEvents: 'none' },
   title: { paddingLeft: space.sm },
   tools: { marginVertical: -space.sm },
   fill: { flex: 1 },

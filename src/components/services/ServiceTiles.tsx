@@ -6,7 +6,8 @@ import { counted } from '@domain/rules/text';
 import { CounsellingTile } from '@/components/counselling/CounsellingTile';
 import { Tile, Tiles } from '@/components/ui';
 import { useServicesSummary } from '@/hooks/useQueues';
-import { dotted, topicLooks } from '@/lib/service-labels';
+import { topicLooks } from '@/lib/service-labels';
+import { dotted } from '@/lib/words';
 import { useDrafts } from '@/store/drafts.store';
 
 const some = (count: number | undefined, words: string) => (count ? `${count} ${words}` : '');

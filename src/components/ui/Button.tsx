@@ -1,7 +1,8 @@
 // Buttons with words, and round ones with an icon.
 
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { radius, size, space, themedStyles, type ColorName } from '@/theme';
+import { createContext, use, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { radius, size, space, themedStyles, useIsLargeText, type ColorName } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text, useInk } from './Text';
 import { Touchable } from './Touchable';
@@ -24,8 +25,6 @@ interface Props {
 }
 
 interface ButtonProps extends Props {
-  /** Shares a row equally with its neighbours. */
-  fill?: boolean;
   /** For work that something other than this button started. */
   busy?: boolean;
   /** A fuller name for screen readers, where several buttons have the same words. */
@@ -38,17 +37,29 @@ function Glyph({ busy, icon, color }: { busy?: boolean; icon?: IconName; color: 
   return icon && <Icon name={icon} color={color} size={21} />;
 }
 
+const SharesRow = createContext(false);
+
+/** Buttons that share a row equally, or stack when text is large. */
+export function Buttons({ children }: { children: ReactNode }) {
+  const inRow = !useIsLargeText();
+  return (
+    <View style={[styles.several, inRow && styles.inRow]}>
+      <SharesRow value={inRow}>{children}</SharesRow>
+    </View>
+  );
+}
+
 export function Button({
   label,
   spokenLabel,
   variant = 'primary',
   icon,
-  fill,
   busy,
   disabled,
   onPress,
 }: ButtonProps) {
   const grounds = useGrounds();
+  const fill = use(SharesRow);
   return (
     <Touchable
       aria-label={spokenLabel}
@@ -74,7 +85,7 @@ export function IconButton({
   variant = 'secondary',
   icon,
   ...rest
-}: Props & { icon: IconName }) {
+}: Props & { icon: IconName; repeats?: boolean }) {
   const grounds = useGrounds();
   return (
     <Touchable aria-label={label} {...rest} style={[grounds[variant], styles.round]}>
@@ -98,7 +109,10 @@ const useGrounds = themedStyles(colors => ({
 }));
 
 const styles = StyleSheet.create({
+  several: { gap: space.sm },
+  inRow: { flexDirection: 'row' },
   button: {
+    maxWidth: '100%',
     minHeight: size.button,
     flexDirection: 'row',
     alignItems: 'center',
@@ -108,7 +122,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.control,
   },
-  fill: { flex: 1, paddingHorizontal: space.sm },
+  fill: { flex: 1, paddingHorizontal: space.xs },
   label: { flexShrink: 1 },
   round: {
     width: size.touch,

@@ -10,7 +10,7 @@ export interface Choice<Value extends string = string> {
   label: string;
 }
 
-interface Props<Value extends string> {
+export interface ChoicesProps<Value extends string> {
   /** Names the group for screen readers. */
   label: string;
   choices: readonly Choice<Value>[];
@@ -18,7 +18,12 @@ interface Props<Value extends string> {
   onChange: (value: Value) => unknown;
 }
 
-export function Chips<Value extends string>({ label, choices, value, onChange }: Props<Value>) {
+export function Chips<Value extends string>({
+  label,
+  choices,
+  value,
+  onChange,
+}: ChoicesProps<Value>) {
   const styles = useStyles();
   // A mouse can't scroll sideways, so at a desk the chips wrap.
   const wraps = useIsWide();
@@ -40,7 +45,7 @@ export function Chips<Value extends string>({ label, choices, value, onChange }:
               onPress={() => onChange(choice.value)}
               style={styles.target}
             >
-              <View style={[styles.chip, chosen && styles.chosen]}>
+              <View style={[styles.chip, wraps && styles.slim, chosen && styles.chosen]}>
                 <Text variant="label" color={chosen ? 'onBrand' : 'secondary'}>
                   {choice.label}
                 </Text>
@@ -67,5 +72,6 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
+  slim: { paddingHorizontal: space.md },
   chosen: { borderColor: colors.brand, backgroundColor: colors.brand },
 }));

@@ -1,7 +1,7 @@
 // The browser's own date or time input.
 
 import { useColorScheme, View } from 'react-native';
-import { fonts, usePalette } from '@/theme';
+import { fonts, space, usePalette } from '@/theme';
 import type { DateTimeInputProps } from './DateTimeInput';
 import { useFieldStyles } from './Field';
 
@@ -9,7 +9,7 @@ export function DateTimeInput({ mode, label, value, invalid, onChange }: DateTim
   const field = useFieldStyles();
   const look = { color: usePalette().text, colorScheme: useColorScheme() };
   return (
-    <View style={[field.box, invalid && field.invalid]}>
+    <View style={[field.box, roomForIcon, invalid && field.invalid]}>
       <input
         type={mode}
         aria-label={label}
@@ -21,6 +21,9 @@ export function DateTimeInput({ mode, label, value, invalid, onChange }: DateTim
     </View>
   );
 }
+
+// The browser's own icon needs the room when two of these share a small phone's width.
+const roomForIcon = { paddingRight: space.xs };
 
 const bare = {
   flex: 1,

@@ -4,8 +4,8 @@ import { Modal, Platform, ScrollView } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useFeedback } from '@/store/feedback.store';
 import { radius, space, themedStyles } from '@/theme';
-import { Button } from './Button';
-import { Column, Inline } from './Layout';
+import { Button, Buttons } from './Button';
+import { Column } from './Layout';
 import { Text } from './Text';
 
 export function DialogHost() {
@@ -24,18 +24,17 @@ export function DialogHost() {
         <Text variant="section" heading={2} centered>
           {title}
         </Text>
-        <Text color="secondary" centered>
+        <Text color="secondary" centered style={styles.message}>
           {message}
         </Text>
-        <Inline gap="md" style={styles.buttons}>
-          <Button fill variant="secondary" label={decline} onPress={() => answer(false)} />
+        <Buttons>
+          <Button variant="secondary" label={decline} onPress={() => answer(false)} />
           <Button
-            fill
             variant={destructive ? 'danger' : 'primary'}
             label={accept}
             onPress={() => answer(true)}
           />
-        </Inline>
+        </Buttons>
       </Column>
     </ScrollView>
   );
@@ -69,5 +68,5 @@ const useStyles = themedStyles(colors => ({
     borderRadius: radius.dialog,
     backgroundColor: colors.card,
   },
-  buttons: { marginTop: space.sm, alignItems: 'stretch' },
+  message: { marginBottom: space.sm },
 }));

@@ -1,14 +1,16 @@
-// Two short fields side by side.
+// Two short fields side by side, unless text is large.
 
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '@/theme';
 import { Column, Inline } from './Layout';
 
-export function FieldPair({ children: [first, second] }: { children: [ReactNode, ReactNode] }) {
+export function FieldPair({ children }: { children: [ReactNode, ReactNode] }) {
+  if (useIsLargeText()) return <Column>{children}</Column>;
   return (
     <Inline gap="md" style={styles.pair}>
-      <Column fill>{first}</Column>
-      <Column fill>{second}</Column>
+      <Column fill>{children[0]}</Column>
+      <Column fill>{children[1]}</Column>
     </Inline>
   );
 }

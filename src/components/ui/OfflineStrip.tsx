@@ -1,6 +1,6 @@
 // The banner under the header while the server is out of reach.
 
-import { dayAndTime, dayOf, timeOf, today } from '@/lib/dates';
+import { whenOf } from '@/lib/dates';
 import { useConnection } from '@/store/connection.store';
 import { useOfflineAnswers } from '@/store/offline.store';
 import { space, themedStyles } from '@/theme';
@@ -19,11 +19,7 @@ export function OfflineStrip() {
       <Text variant="label" tone="warning">
         Offline
       </Text>
-      {updatedAt ? (
-        <Text tone="warning">
-          · last updated {(dayOf(updatedAt) === today() ? timeOf : dayAndTime)(updatedAt)}
-        </Text>
-      ) : null}
+      {updatedAt ? <Text tone="warning">· last updated {whenOf(updatedAt)}</Text> : null}
     </Inline>
   );
 }

@@ -4,10 +4,11 @@ import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { createContext, use, useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
-import { space, themedStyles } from '@/theme';
+import { size, space, themedStyles, useIsWide } from '@/theme';
 import { Column } from './Layout';
 import { OfflineStrip } from './OfflineStrip';
 import { column, CoveredBelow } from './Scroll';
+import { useTakeFocus } from './useTakeFocus';
 
 /** A banner that every screen shows under its header. */
 export const PageBanner = createContext<ReactNode>(null);
@@ -18,10 +19,12 @@ interface Props {
   headerIsDark: boolean;
   bottomInset: number;
   footer?: ReactNode;
+  split?: boolean;
   children: ReactNode;
 }
 
-export function Page({ title, header, headerIsDark, bottomInset, footer, children }: Props) {
+export function Page({ title, header, headerIsDark, bottomInset, footer, split, children }: Props) {
+  const underList = useIsWide() && split;
   const styles = useStyles();
   const focused = useIsFocused();
   const banner = use(PageBanner);
@@ -40,7 +43,7 @@ export function Page({ title, header, headerIsDark, bottomInset, footer, childre
       style={[styles.page, !focused && Platform.OS === 'web' && styles.covered]}
     >
       {focused && <StatusBar style={headerIsDark ? 'light' : 'auto'} />}
-      {header}
+      <View {...useTakeFocus(focused)}>{header}</View>
       {focused && <OfflineStrip />}
       {focused && banner}
       <Column fill gap="none">
@@ -48,7 +51,7 @@ export function Page({ title, header, headerIsDark, bottomInset, footer, childre
       </Column>
       {footer ? (
         <View style={[styles.footer, { paddingBottom: bottomInset + space.md }]}>
-          <Column gap="sm" style={column}>
+          <Column gap="sm" style={[column, underList && styles.underList]}>
             {footer}
           </Column>
         </View>
@@ -59,6 +62,7 @@ export function Page({ title, header, headerIsDark, bottomInset, footer, childre
 
 const useStyles = themedStyles(colors => ({
   page: { flex: 1, backgroundColor: colors.page },
+  underList: { alignSelf: 'flex-start', width: size.listPane },
   covered: { visibility: 'hidden' },
   footer: {
     paddingTop: space.md,

@@ -83,7 +83,7 @@ export function PagedList<Item extends { id: string }>({
 }
 
 const useStyles = themedStyles(colors => ({
-  header: { paddingVertical: space.md },
+  header: { paddingTop: space.lg, paddingBottom: space.md },
   noHeader: { height: space.lg },
   apart: { marginBottom: space.md },
   joined: {

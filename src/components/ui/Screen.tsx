@@ -2,9 +2,9 @@
 
 import { use, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { InManage, useGoBack } from '@/hooks/useGoBack';
+import { InManage, OnRail, useGoBack } from '@/hooks/useGoBack';
 import type { Read } from '@/hooks/useRead';
-import { space, themedStyles, useIsWide } from '@/theme';
+import { size, space, themedStyles, useIsWide } from '@/theme';
 import { IconButton } from './Button';
 import type { IconName } from './Icon';
 import { Inline } from './Layout';
@@ -19,6 +19,8 @@ interface Props {
   actions?: ({ label: string; icon: IconName; onPress: () => unknown } | false | undefined)[];
   /** The bottom bar, for the screen's main action. */
   footer?: ReactNode;
+  /** The screen holds a SplitView, and the bottom bar belongs to its list. */
+  split?: boolean;
   /** Where Back leads when the screen was opened by a link. */
   parent?: string;
   children: ReactNode;
@@ -34,7 +36,9 @@ export function Screen({ title, actions = [], parent, ...rest }: Props) {
 
   const header = (
     <Inline gap="md" style={[styles.header, teal && styles.teal, { paddingTop: top + space.md }]}>
-      <IconButton label="Back" icon="chevron-back" variant={variant} onPress={goBack} />
+      {!use(OnRail) && (
+        <IconButton label="Back" icon="chevron-back" variant={variant} onPress={goBack} />
+      )}
       <Text
         variant="section"
         heading={1}
@@ -74,6 +78,7 @@ export function ScreenFor<Data>({
 
 const useStyles = themedStyles(colors => ({
   header: {
+    minHeight: size.touch + 2 * space.md,
     paddingHorizontal: space.lg,
     paddingBottom: space.md,
     borderBottomWidth: 1,

@@ -36,7 +36,7 @@ export function SearchBox({ label, placeholder = label, onSearch }: Props) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={styles.input}
+        style={[styles.input, typed !== '' && styles.clearOfButton]}
       />
       <View style={styles.lens}>
         <Icon name="search" color="muted" />
@@ -57,7 +57,8 @@ export function SearchBox({ label, placeholder = label, onSearch }: Props) {
 
 const styles = StyleSheet.create({
   frame: { justifyContent: 'center' },
-  input: { minHeight: size.button, paddingHorizontal: size.touch },
+  input: { minHeight: size.button, paddingLeft: size.touch, paddingRight: space.sm },
+  clearOfButton: { paddingRight: size.touch },
   lens: { position: 'absolute', left: space.lg, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 });

@@ -3,8 +3,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsWide } from '@/theme';
+import { mayLeave } from '@/hooks/useLeaveWarning';
+import { size, useIsWide } from '@/theme';
 import { Placeholder, type PlaceholderProps } from './States';
+import { useTakeFocus } from './useTakeFocus';
 
 /** `routeOf` gives a record's own screen. */
 export function useSelection(routeOf: (id: string) => string) {
@@ -12,8 +14,10 @@ export function useSelection(routeOf: (id: string) => string) {
   const { selected } = useLocalSearchParams<{ selected?: string }>();
   return {
     selectedId: wide ? selected : undefined,
-    select: (id: string) =>
-      wide ? router.setParams({ selected: id }) : router.navigate(routeOf(id)),
+    async select(id: string) {
+      if (!wide) router.navigate(routeOf(id));
+      else if (id !== selected && (await mayLeave())) router.setParams({ selected: id });
+    },
   };
 }
 
@@ -25,11 +29,17 @@ interface Props {
 }
 
 export function SplitView({ list, detail, unselected }: Props) {
+  const wide = useIsWide();
+
+  // Otherwise the keyboard would have to cross the whole list to reach the record.
+  const focus = useTakeFocus(useLocalSearchParams().selected);
   return (
     <View style={styles.split}>
-      <View style={styles.list}>{list}</View>
-      {useIsWide() && (
-        <View style={styles.detail}>{detail || <Placeholder {...unselected} />}</View>
+      <View style={wide ? styles.list : styles.rest}>{list}</View>{' '}
+      {wide && (
+        <View {...focus} style={[styles.rest, focus.style]}>
+          {detail || <Placeholder {...unselected} />}
+        </View>
       )}
     </View>
   );
@@ -37,6 +47,6 @@ export function SplitView({ list, detail, unselected }: Props) {
 
 const styles = StyleSheet.create({
   split: { flex: 1, flexDirection: 'row' },
-  list: { flex: 4 },
-  detail: { flex: 5 },
+  list: { width: size.listPane },
+  rest: { flex: 1 },
 });

@@ -20,11 +20,18 @@ export interface PlaceholderProps {
   action?: { label: string; onPress: () => unknown };
 }
 
-export function Placeholder({ icon, title, message, tone, action }: PlaceholderProps) {
+export function Placeholder({
+  icon,
+  title,
+  message,
+  tone,
+  action,
+  heading = 2,
+}: PlaceholderProps & { heading?: number }) {
   return (
     <Column style={styles.placeholder}>
       <IconSquare name={icon} tone={tone} size={96} round />
-      <Text variant="section" heading={2} centered>
+      <Text variant="section" heading={heading} centered>
         {title}
       </Text>
       <Text color="secondary" centered>

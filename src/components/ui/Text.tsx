@@ -27,6 +27,7 @@ export function Text({ variant = 'body', color, tone, heading, centered, style, 
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
       style={[
+        styles.contained,
         styles[variant],
         { color: useInk({ color, tone }) },
         centered && styles.centered,
@@ -36,4 +37,9 @@ export function Text({ variant = 'body', color, tone, heading, centered, style, 
   );
 }
 
-const styles = StyleSheet.create({ ...typography, centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  ...typography,
+  // Otherwise a browser lets a long word push out of its card.
+  contained: { minWidth: 0, maxWidth: '100%' },
+  centered: { textAlign: 'center' },
+});

@@ -2,7 +2,7 @@
 
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space, type Tone } from '@/theme';
+import { space, useIsLargeText, type Tone } from '@/theme';
 import { Card } from './Card';
 import { IconSquare, type IconName } from './Icon';
 import { Text } from './Text';
@@ -17,7 +17,7 @@ interface Props {
 
 export function Tile({ title, caption, icon, tone, onPress }: Props) {
   return (
-    <Card onPress={onPress} style={styles.tile}>
+    <Card onPress={onPress} style={[styles.tile, useIsLargeText() && styles.whole]}>
       <IconSquare name={icon} tone={tone} size={48} />
       <View>
         <Text variant="row">{title}</Text>
@@ -36,4 +36,5 @@ export function Tiles({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   tile: { flexBasis: '45%', flexGrow: 1, gap: space.md },
+  whole: { flexBasis: '100%' },
 });

@@ -46,12 +46,14 @@ function Lightbox({ url, label, onClose }: Picture & { onClose: () => void }) {
         <Inline style={[styles.controls, { top: top + space.md }]}>
           <IconButton
             label="Zoom out"
+            repeats
             icon="remove"
             disabled={zoom === 1}
             onPress={() => setZoom(zoom - 1)}
           />
           <IconButton
             label="Zoom in"
+            repeats
             icon="add"
             disabled={zoom === MOST_ZOOM}
             onPress={() => setZoom(zoom + 1)}

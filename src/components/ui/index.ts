@@ -2,9 +2,10 @@
 
 export { ActionSheet, type SheetAction } from './ActionSheet';
 export { Avatar, Byline } from './Avatar';
-export { Button, IconButton } from './Button';
+export { Button, Buttons, IconButton } from './Button';
 export { Card, Group, Hairline } from './Card';
 export { Chips, type Choice } from './Chips';
+export { Counts } from './Counts';
 export { DateTimeField } from './DateTimeField';
 export { DialogHost } from './DialogHost';
 export { Field, type FieldProps } from './Field';
@@ -29,6 +30,7 @@ export { Row } from './Row';
 export { Screen, ScreenFor } from './Screen';
 export { Scroll } from './Scroll';
 export { SearchBox } from './SearchBox';
+export { Segments } from './Segments';
 export { Select, SelectField } from './Select';
 export { Sheet } from './Sheet';
 export { Skeleton } from './Skeleton';
@@ -37,6 +39,7 @@ export { Loaded, Placeholder, type PlaceholderProps } from './States';
 export { SwitchField, SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { TextBox, TextField } from './TextField';
+export { TickBox } from './TickBox';
 export { Tile, Tiles } from './Tile';
 export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';

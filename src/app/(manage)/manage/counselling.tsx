@@ -1,9 +1,7 @@
 // A counsellor's own bookings and slots.
 
-import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import type { Slot } from '@domain/contract/counselling';
-import { hasAccess } from '@domain/rules/roles';
 import { AppointmentCard } from '@/components/counselling/AppointmentCard';
 import { lengthAndPlace } from '@/components/counselling/meeting';
 import { PublishSlotsSheet } from '@/components/counselling/PublishSlotsSheet';
@@ -12,7 +10,7 @@ import { Button, Chips, PagedList, Row, Screen } from '@/components/ui';
 import { useBookingsWithMe, useCounsellingActions, useOpenSlots } from '@/hooks/useCounselling';
 import { useMe } from '@/hooks/useMe';
 import { dayAndTime, timeOf } from '@/lib/dates';
-import { toast } from '@/store/feedback.store';
+import { ask, toast } from '@/store/feedback.store';
 
 const views = [
   { value: 'booked', label: 'Booked' },
@@ -22,6 +20,17 @@ const views = [
 
 function OwnSlotRow({ slot }: { slot: Slot }) {
   const { close } = useCounsellingActions();
+
+  async function confirmClose() {
+    const message = `Nobody will be able to book ${dayAndTime(slot.startsAt)}.`;
+    if (
+      !(await ask({ title: 'Close this slot?', message, accept: 'Close slot', destructive: true }))
+    )
+      return;
+    await close(slot.id);
+    toast('Slot closed');
+  }
+
   return (
     <Row
       icon="time-outline"
@@ -32,7 +41,7 @@ function OwnSlotRow({ slot }: { slot: Slot }) {
           variant="plain"
           label="Close"
           spokenLabel={`Close ${dayAndTime(slot.startsAt)}`}
-          onPress={() => close(slot.id).then(() => toast('Slot closed'))}
+          onPress={confirmClose}
         />
       }
     />
@@ -45,7 +54,6 @@ export default function ManageCounsellingScreen() {
   const [publishing, setPublishing] = useState(false);
   const slots = useOpenSlots(me.id);
   const bookings = useBookingsWithMe(view === 'finished' ? view : 'booked');
-  if (!hasAccess(me.role, 'counsellor')) return <Redirect href="/manage" />;
 
   const header = <Chips label="Show" choices={views} value={view} onChange={setView} />;
   return (

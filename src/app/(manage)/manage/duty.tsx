@@ -3,9 +3,10 @@
 import { useState } from 'react';
 import type { Shift } from '@domain/contract/duty';
 import { ShiftSheet } from '@/components/safety/ShiftSheet';
-import { Avatar, Button, PagedList, Pill, Row, Screen } from '@/components/ui';
+import { Avatar, Button, PagedList, Row, Screen } from '@/components/ui';
 import { useOnDuty, useShifts } from '@/hooks/useDuty';
-import { dayAndTime } from '@/lib/dates';
+import { spanOf } from '@/lib/dates';
+import { dotted } from '@/lib/words';
 
 export default function DutyRosterScreen() {
   const shifts = useShifts();
@@ -16,12 +17,8 @@ export default function DutyRosterScreen() {
     <Row
       leading={<Avatar person={shift.person} />}
       title={shift.person.name}
-      caption={`${dayAndTime(shift.startsAt)} to ${dayAndTime(shift.endsAt)} · ${shift.phone}${shift.repeats ? ' · weekly' : ''}`}
-      trailing={
-        current?.some(({ id }) => id === shift.id) ? (
-          <Pill label="On now" tone="success" />
-        ) : undefined
-      }
+      caption={`${spanOf(shift)}\n${dotted(shift.phone, shift.repeats && 'weekly')}`}
+      pill={current?.some(({ id }) => id === shift.id) && { label: 'On now', tone: 'success' }}
       onPress={() => setEditing({ shift })}
     />
   );

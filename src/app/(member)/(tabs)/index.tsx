@@ -21,13 +21,14 @@ const filters = [
 export default function FeedScreen() {
   const [filter, setFilter] = useState<FeedQuery['filter']>('all');
   const list = useRef<FlashListRef<FeedItem>>(null);
+  const feed = useFeed(filter);
   useScrollToTop(list);
 
   return (
-    <TabScreen title="Feed" overline={useMe().college.name}>
+    <TabScreen title="Feed" overline={useMe().college.name} onRefresh={feed.refetch}>
       <PagedList
         ref={list}
-        read={useFeed(filter)}
+        read={feed}
         renderItem={item => <FeedCard item={item} />}
         header={
           <>

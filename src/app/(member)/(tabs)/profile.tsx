@@ -10,6 +10,7 @@ import { PushDeniedNotice, PushSettings } from '@/components/profile/PushSetting
 import { Button, Group, Row, Scroll, Text } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { useSignOut } from '@/hooks/useSignOut';
+import { dotted } from '@/lib/words';
 
 export default function ProfileScreen() {
   const me = useMe();
@@ -20,7 +21,7 @@ export default function ProfileScreen() {
         <PushDeniedNotice />
         <Portrait member={me}>
           <Text color="secondary" centered>
-            {[me.email, me.department, me.room].filter(Boolean).join(' · ')}
+            {`${me.email}\n${dotted(me.department, me.room)}`.trim()}
           </Text>
           <PhotoControl />
         </Portrait>

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import type { DirectoryQuery } from '@domain/contract/directory';
 import { memberFilters, MemberRow } from '@/components/directory/MemberRow';
-import { Chips, PagedList, Pill, Screen, SearchBox } from '@/components/ui';
+import { Chips, PagedList, Screen, SearchBox } from '@/components/ui';
 import { useDirectory } from '@/hooks/useDirectory';
 
 export default function DirectoryScreen() {
@@ -28,7 +28,7 @@ export default function DirectoryScreen() {
         renderItem={card => (
           <MemberRow
             member={card}
-            trailing={card.directoryVisible ? undefined : <Pill label="Hidden" />}
+            pill={!card.directoryVisible && { label: 'Hidden' }}
             onPress={() => router.navigate(`/directory/${card.id}`)}
           />
         )}

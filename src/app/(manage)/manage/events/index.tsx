@@ -11,6 +11,7 @@ export default function ManageEventsScreen() {
   const { selectedId, select } = useSelection(id => `/manage/events/${id}`);
   return (
     <Screen
+      split
       title="Events and tutorials"
       footer={
         <Button

@@ -2,7 +2,7 @@
 
 import { router, useLocalSearchParams } from 'expo-router';
 import type { NewsSummary } from '@domain/contract/news';
-import { Button, Chips, PagedList, Pill, Row, Screen } from '@/components/ui';
+import { Button, Chips, PagedList, Row, Screen } from '@/components/ui';
 import { useNewsList } from '@/hooks/useNews';
 import { recency } from '@/lib/dates';
 
@@ -17,7 +17,7 @@ const newsRow = (item: NewsSummary) => (
     tone={item.isSafety ? 'danger' : item.isAnnouncement ? 'warning' : 'info'}
     title={item.title}
     caption={`${item.author.name} · ${recency(item.updatedAt)}`}
-    trailing={item.pinned ? <Pill label="Pinned" tone="warning" /> : undefined}
+    pill={item.pinned && { label: 'Pinned', tone: 'warning' }}
     onPress={() => router.navigate(`/manage/news/${item.id}`)}
   />
 );

@@ -4,13 +4,13 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import type { UserQuery } from '@domain/contract/people';
 import { describeMember, memberFilters, MemberRow } from '@/components/directory/MemberRow';
-import { StandingPill } from '@/components/people/StandingPill';
+import { standingPillOf } from '@/components/people/standing';
 import { UserDetail } from '@/components/people/UserDetail';
 import { UserSheet } from '@/components/people/UserSheet';
 import {
   Button,
+  Buttons,
   Chips,
-  Inline,
   PagedList,
   Screen,
   SearchBox,
@@ -29,17 +29,17 @@ export default function PeopleScreen() {
 
   return (
     <Screen
+      split
       title="People"
       footer={
-        <Inline gap="md">
+        <Buttons>
           <Button
-            fill
             variant="secondary"
             label="Import a roster"
             onPress={() => router.navigate('/manage/people/import')}
           />
-          <Button fill label="Enrol" icon="add" onPress={() => setEnrolling(true)} />
-        </Inline>
+          <Button label="Enrol" icon="add" onPress={() => setEnrolling(true)} />
+        </Buttons>
       }
     >
       <SplitView
@@ -61,7 +61,7 @@ export default function PeopleScreen() {
               <MemberRow
                 member={user}
                 caption={`${user.email}\n${describeMember(user)}`}
-                trailing={user.active ? undefined : <StandingPill user={user} />}
+                pill={standingPillOf(user)}
                 selected={user.id === selectedId}
                 onPress={() => select(user.id)}
               />

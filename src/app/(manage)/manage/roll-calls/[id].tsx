@@ -7,7 +7,7 @@ import { answerNames, rollCallAnswers } from '@domain/rules/roll-calls';
 import { answerLooks } from '@/components/roll-call/answers';
 import { BoardSummary } from '@/components/roll-call/BoardSummary';
 import { EntryRow } from '@/components/roll-call/EntryRow';
-import { ActionSheet, Button, Inline, PagedList, Screen, SearchBox } from '@/components/ui';
+import { ActionSheet, Button, Buttons, PagedList, Screen, SearchBox } from '@/components/ui';
 import { exportFrom } from '@/hooks/useFiles';
 import { useRollCallActions, useRollCallBoard, useRollCallEntries } from '@/hooks/useRollCalls';
 import { dayOf } from '@/lib/dates';
@@ -21,15 +21,14 @@ function RunningActions({ id, counts }: RollCallBoard) {
       await end();
   }
   return (
-    <Inline gap="md">
+    <Buttons>
       <Button
-        fill
         label={`Remind ${counts.unanswered}`}
         disabled={!counts.unanswered}
         onPress={() => remind().then(() => toast('Reminder sent'))}
       />
-      <Button fill variant="danger" label="End roll call" onPress={confirmEnd} />
-    </Inline>
+      <Button variant="danger" label="End roll call" onPress={confirmEnd} />
+    </Buttons>
   );
 }
 

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import type { RollCallSummary } from '@domain/contract/roll-calls';
 import { StartSheet } from '@/components/roll-call/StartSheet';
-import { Button, PagedList, Pill, Row, Screen } from '@/components/ui';
+import { Button, PagedList, Row, Screen } from '@/components/ui';
 import { useRollCalls } from '@/hooks/useRollCalls';
 import { dayAndTime } from '@/lib/dates';
 
@@ -16,7 +16,7 @@ const rollCallRow = (rollCall: RollCallSummary) => (
     tone={rollCall.endedAt ? 'neutral' : 'danger'}
     title={rollCall.message}
     caption={`${dayAndTime(rollCall.startedAt)} · ${rollCall.startedBy.name}`}
-    trailing={rollCall.endedAt ? undefined : <Pill label="Running" tone="danger" />}
+    pill={!rollCall.endedAt && { label: 'Running', tone: 'danger' }}
     onPress={() => openBoard(rollCall)}
   />
 );

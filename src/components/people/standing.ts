@@ -1,3 +1,7 @@
+// How a member's standing is shown, and the question before it changes.
+
+import type { User } from '@domain/contract/people';
+import type { PillProps } from '@/components/ui';
 import { ask } from '@/store/feedback.store';
 
 export const askAboutStanding = (who: string, active: boolean) =>
@@ -16,3 +20,6 @@ export const askAboutStanding = (who: string, active: boolean) =>
           destructive: true,
         }
   );
+
+export const standingPillOf = ({ active, retired }: User): PillProps | false =>
+  !active && (retired ? { label: 'Retired' } : { label: 'Deactivated', tone: 'warning' });
