@@ -1,7 +1,10 @@
 // Gives each test a college of its own, and fails it on any error in the browser's console.
 
 import { test as base, expect } from '@playwright/test';
+import { logIn } from '../dev/log-in';
 import { startCollege } from '../dev/server/production-college';
+
+export { logIn };
 
 // Chromium itself reports refusals and lost connections, which journeys cause on purpose.
 const networkNoise = /Failed to load resource: (net::|.* status of 4)|WebSocket connection to/;
@@ -12,11 +15,14 @@ export const field = (page, name) =>
 export const text = (page, words) =>
   page.getByText(words, { exact: true }).filter({ visible: true });
 
-export async function logIn(page, login) {
-  await button(page, 'Sign in with college account').click();
-  await page.getByLabel('Address').fill(`${login}@college.example`);
-  await button(page, 'Log in').click();
-}
+export const title = (page, name) => page.getByRole('heading', { name, level: 1, exact: true });
+
+export const desk = { viewport: { width: 1280, height: 800 } };
+
+export const shellIsKept = page =>
+  expect
+    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state), { timeout: 60_000 })
+    .toBe('activated');
 
 export async function chooseFiles(control, files) {
   const [chooser] = await Promise.all([
@@ -36,9 +42,16 @@ export const test = base.extend({
     await college.stop();
   },
 
+  /** A test that causes errors on purpose takes them out of this list. */
+  async consoleErrors({}, provide) {
+    const errors = [];
+    await provide(errors);
+    expect(errors, 'console errors').toEqual([]);
+  },
+
   /** Opens a route in a browser of its own, signing in on the way unless `login` is null. */
-  async open({ browser, college }, provide) {
-    const [contexts, errors] = [[], []];
+  async open({ browser, college, consoleErrors: errors }, provide) {
+    const contexts = [];
     await provide(async (login, path = '/', options = {}) => {
       const context = await browser.newContext({ baseURL: college.origin, ...options });
       contexts.push(context);
@@ -59,6 +72,5 @@ export const test = base.extend({
       return page;
     });
     await Promise.all(contexts.map(context => context.close()));
-    expect(errors, 'console errors').toEqual([]);
   },
 });

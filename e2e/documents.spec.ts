@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { drawPdf } from '../dev/demo/pdf';
-import { button, chooseFiles, field, test, text } from './college';
+import { button, chooseFiles, field, shellIsKept, test, text } from './college';
 
 const pdfOf = (word, length = 2) =>
   drawPdf(
@@ -15,11 +15,6 @@ async function publishHandbook(staff, bytes) {
     body: { section: 'handbook', title: 'Resident handbook', fileId },
   });
 }
-
-const shellIsKept = page =>
-  expect
-    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state), { timeout: 60_000 })
-    .toBe('activated');
 
 test('Acceptance check 11: a saved handbook opens from a cold start in airplane mode', async ({
   open,

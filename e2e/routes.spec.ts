@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { violationsOn } from './axe';
-import { test } from './college';
+import { desk, test } from './college';
 import { loaded, moveTo, routeFiles, routesBy, stopsOf } from './routes';
 
 test.use({ demo: true });
@@ -9,7 +9,7 @@ test('every route has an entry', () => {
   expect(Object.values(routesBy).flatMap(Object.keys).sort()).toEqual(routeFiles().sort());
 });
 
-const screens = { phone: { width: 320, height: 640 }, desk: { width: 1280, height: 800 } };
+const screens = { phone: { width: 320, height: 640 }, desk: desk.viewport };
 
 for (const [screen, viewport] of Object.entries(screens)) {
   test(`every route opens by its address and passes axe, on a ${screen}`, async ({

@@ -2,6 +2,7 @@
 
 import { readdirSync } from 'node:fs';
 import { expect } from '@playwright/test';
+import { title } from './college';
 
 export const routeFiles = () =>
   readdirSync('src/app', { recursive: true })
@@ -104,7 +105,7 @@ export const moveTo = (page, path) =>
   }, path);
 
 export async function loaded(page, heading) {
-  await expect(page.getByRole('heading', { name: heading, level: 1, exact: true })).toBeVisible();
+  await expect(title(page, heading)).toBeVisible();
   await expect(page.getByRole('progressbar', { name: /loading/i })).toHaveCount(0);
   await expect(page.getByRole('button', { name: 'Opening', exact: true })).toHaveCount(0);
 }

@@ -48,7 +48,9 @@ export function useLeaveWarning(unsaved: boolean) {
 
   const navigation = useNavigation();
   usePreventRemove(unsaved, async ({ data }) => {
-    if (await (focused ? mayLeave() : askToDiscard())) navigation.dispatch(data.action);
+    if (!(await (focused ? mayLeave() : askToDiscard()))) return;
+    // Left to itself it names this screen as the source, which an outer navigator doesn't know.
+    navigation.dispatch({ source: undefined, ...data.action });
   });
 
   useEffect(() => {

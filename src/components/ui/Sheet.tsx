@@ -1,8 +1,9 @@
 // A bottom sheet, open for as long as it is mounted.
 
 import { lazy, Suspense, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Platform, Pressable, StyleSheet } from 'react-native';
 import { askToDiscard } from '@/hooks/useLeaveWarning';
+import { isSecondTap } from '@/lib/double-tap';
 import { themedStyles } from '@/theme';
 import { IconButton } from './Button';
 import { Inline } from './Layout';
@@ -11,6 +12,9 @@ import { Text } from './Text';
 
 // The panel brings Reanimated and the gesture handler, which the first screen doesn't need.
 const SheetPanel = lazy(() => import('./SheetPanel'));
+
+// A browser's focus trap would stop on anything that has a tab index, even -1.
+const unfocusable: object = { tabIndex: Platform.OS === 'web' ? null : -1 };
 
 interface Props {
   title: string;
@@ -30,8 +34,8 @@ export function Sheet({ title, onClose, unsaved, children }: Props) {
       <ModalLayer label={title} onClose={close}>
         <Pressable
           aria-hidden
-          tabIndex={-1}
-          onPress={close}
+          {...unfocusable}
+          onPress={event => isSecondTap(event.nativeEvent) || close()}
           style={[StyleSheet.absoluteFill, styles.scrim]}
         />
         <KeyboardAvoidingView behavior="padding" style={styles.aboveKeyboard}>

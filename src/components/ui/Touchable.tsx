@@ -7,6 +7,7 @@ import {
   Pressable,
   StyleSheet,
   type PressableProps,
+  type Role,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -22,8 +23,14 @@ interface Props extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
   children: ReactNode | ((busy: boolean) => ReactNode);
 }
 
-// React Native for Web gives the space bar to buttons alone.
-const rolesOwedSpace = ['switch', 'checkbox', 'radio', 'tab'];
+// React Native for Web gives Space to buttons alone, and Enter to all but links.
+const missingKeys: Partial<Record<Role, string>> = {
+  switch: ' ',
+  checkbox: ' ',
+  radio: ' ',
+  tab: ' ',
+  link: 'Enter',
+};
 
 export function Touchable({
   role = 'button',
@@ -37,7 +44,7 @@ export function Touchable({
   const { run, busy } = useAction(onPress);
 
   function onKeyDown(event: KeyboardEvent) {
-    if (event.key !== ' ') return;
+    if (event.key !== missingKeys[role]) return;
     event.preventDefault();
     if (!event.repeat) void run();
   }
@@ -46,7 +53,7 @@ export function Touchable({
     <Pressable
       role={role}
       aria-busy={busy}
-      {...(Platform.OS === 'web' && rolesOwedSpace.includes(role) && { onKeyDown })}
+      {...(Platform.OS === 'web' && { onKeyDown })}
       {...rest}
       onPress={event => {
         if (!isSecondTap(event?.nativeEvent) || repeats) void run();

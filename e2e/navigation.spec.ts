@@ -1,0 +1,115 @@
+import { expect } from '@playwright/test';
+import { addEvent } from '@server/features/events/__tests__/scene';
+import { startThread } from '@server/features/forums/__tests__/conversation';
+import { button, desk, field, logIn, test, text, title } from './college';
+
+const rail = (page, name) => page.getByRole('link', { name });
+
+test("the browser's Back asks before a changed form is lost", async ({ open }) => {
+  const page = await open('resident');
+  await button(page, 'New thread').click();
+  await field(page, 'Title').fill('Half a thought');
+  // page.goBack() would wait for a navigation that is being held up.
+  const browser = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+  const pressBack = () =>
+    browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+
+  await pressBack();
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Title')).toHaveValue('Half a thought');
+  await expect(page).toHaveURL('/threads/new');
+  await pressBack();
+  await button(page, 'Discard').click();
+  await expect(title(page, 'Feed')).toBeVisible();
+  await expect(page).toHaveURL('/');
+});
+
+test('the rail asks before a changed form is lost, and piles up no screens', async ({ open }) => {
+  const page = await open('staff', '/', desk);
+  await button(page, 'New thread').click();
+  await field(page, 'Title').fill('Half a thought');
+  await rail(page, 'Services').click();
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Title')).toHaveValue('Half a thought');
+  await rail(page, 'Services').click();
+  await button(page, 'Discard').click();
+  await expect(title(page, 'Services')).toBeVisible();
+
+  for (const name of ['Manage', 'Requests', 'Cases', 'Requests', 'Places', 'Cases', 'Documents']) {
+    await rail(page, name).click();
+    await expect(title(page, name)).toBeVisible();
+  }
+  await expect(page.locator('h1')).toHaveText(['Feed', 'Services', 'Manage', 'Documents']);
+
+  await button(page, 'Add a document').click();
+  await field(page, 'Title').fill('Half a policy');
+  await rail(page, 'Leave Manage').click();
+  await button(page, 'Discard').click();
+  await expect(title(page, 'Feed')).toBeVisible();
+  await expect(page.locator('h1')).toHaveText(['Feed', 'Services']);
+  await expect(page).toHaveURL('/');
+});
+
+test('a slow double tap acts once, though another control is under it by then', async ({
+  open,
+  college,
+}) => {
+  const { id } = await addEvent(await college.member('staff'));
+  const page = await open('resident', `/events/${id}`);
+  const writes = [];
+  page.on('request', request => request.url().endsWith('/signup') && writes.push(request.method()));
+  await button(page, 'Sign up').click();
+  await expect(button(page, 'Cancel sign-up')).toBeVisible();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Services' }).click();
+  await text(page, 'Support case').dblclick();
+  await button(page, 'Back').click();
+  await expect(title(page, 'Services')).toBeVisible();
+  expect(writes).toEqual(['POST']);
+});
+
+test("a link to another role's part of Manage says whose it is", async ({ open }) => {
+  const page = await open('staff', '/manage/counselling');
+  await expect(text(page, 'This is for counsellors')).toBeVisible();
+  await page.goto('/manage/people/import');
+  await expect(text(page, 'This is for administrators')).toBeVisible();
+  await button(page, 'Go to Manage').click();
+  await expect(title(page, 'Manage')).toBeVisible();
+});
+
+test('Refresh brings what the socket missed', async ({ open, college }) => {
+  const page = await open(null);
+  await page.routeWebSocket(/socket\.io/, () => {});
+  await logIn(page, 'resident');
+  await expect(text(page, 'Nothing posted yet')).toBeVisible();
+  await startThread(await college.member('staff'));
+  await button(page, 'Refresh').click();
+  await expect(text(page, 'Bar fridge')).toBeVisible();
+});
+
+test("a screen that can't be drawn or downloaded says so, and can be left or retried", async ({
+  open,
+  consoleErrors,
+}) => {
+  const page = await open('staff', '/resources', { serviceWorkers: 'block' });
+  await page.route('**/api/v1/directory*', route =>
+    route.fulfill({ json: { items: [{ id: 'nameless' }], nextCursor: null } })
+  );
+  await text(page, 'Directory').click();
+  await expect(text(page, 'Something went wrong')).toBeVisible();
+  await button(page, 'Back').click();
+
+  await page.route('**/*.js', route => route.abort(), { times: 1 });
+  await text(page, 'Map').click();
+  await button(page, 'Try again').click();
+  await expect(text(page, 'No places yet')).toBeVisible();
+
+  expect(consoleErrors.splice(0)).toEqual([
+    expect.stringMatching(/^TypeError/),
+    expect.stringMatching(/^AsyncRequireError/),
+  ]);
+});
