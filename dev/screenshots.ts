@@ -9,8 +9,8 @@ import { logIn } from './log-in';
 import { startCollege } from './server/production-college';
 
 const folder = 'docs/images';
-const phone = { login: 'resident', viewport: { width: 390, height: 800 } };
-const desk = { login: 'staff', viewport: { width: 1280, height: 780 } };
+const phone = { login: 'resident', viewport: { width: 390, height: 800 }, dark: false, tap: '' };
+const desk = { ...phone, login: 'staff', viewport: { width: 1280, height: 780 } };
 
 const pictures = [
   { ...phone, name: 'feed', path: '/', tap: 'Dismiss' },

@@ -5,6 +5,8 @@ import type { CollegeEvent } from '@domain/contract/events';
 import { Row, Text } from '@/components/ui';
 import { dayOf, timeOf } from '@/lib/dates';
 import { kindLooks, lengthOf, scarcityOf, standingOf } from '@/lib/schedule';
+import { dotted } from '@/lib/words';
+import { useIsLargeText } from '@/theme';
 
 function timesOn(day: string, event: CollegeEvent) {
   if (event.allDay) return ['All day'];
@@ -22,11 +24,15 @@ interface Props {
 export function EventRow({ event, day, ...row }: Props) {
   const [start, length] = timesOn(day, event);
   const pill = standingOf(event) ?? scarcityOf(event);
+  const where = event.placeName ?? kindLooks[event.kind].label;
+  if (useIsLargeText()) {
+    return <Row {...row} title={event.title} caption={dotted(start, length, where)} pill={pill} />;
+  }
   return (
     <Row
       {...row}
       title={event.title}
-      caption={event.placeName ?? kindLooks[event.kind].label}
+      caption={where}
       leading={
         <View style={styles.times}>
           <Text variant="label">{start}</Text>

@@ -77,8 +77,8 @@ const useStyles = themedStyles(colors => ({
   cell: { flex: 1 },
   target: { minHeight: size.touch, alignItems: 'center', justifyContent: 'center', gap: 2 },
   disc: {
-    width: 32,
-    height: 32,
+    minWidth: 32,
+    minHeight: 32,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

@@ -108,6 +108,7 @@ const useStyles = themedStyles(colors => ({
   add: {
     minWidth: SIDE,
     minHeight: SIDE,
+    padding: space.sm,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
