@@ -6,6 +6,7 @@ import { createServer as createHttpsServer } from 'node:https';
 import type { AddressInfo } from 'node:net';
 import express, { type RequestHandler } from 'express';
 import helmet from 'helmet';
+import { MINUTE } from '@domain/rules/college-time';
 import { features } from './features';
 import { createAuthenticator } from './features/accounts/sessions';
 import type { Database } from './platform/database/connection';
@@ -13,6 +14,7 @@ import type { Feature } from './platform/feature';
 import { answerErrors, bindRoutes } from './platform/http/binder';
 import { drainConnections } from './platform/http/drain';
 import { createGate } from './platform/http/gate';
+import { cameOverTls, tlsOnly, type TlsProxy } from './platform/http/tls-only';
 import { webApp } from './platform/http/web-app';
 import { startJobs } from './platform/jobs';
 import type { Log } from './platform/log';
@@ -33,7 +35,7 @@ export interface ServerParts {
   port: number;
   rateLimitPerMinute: number;
   tls?: { cert: Buffer; key: Buffer };
-  trustedProxies?: string[];
+  proxy?: TlsProxy;
   webFolder?: string;
   /** Runs before everything else. */
   middleware?: RequestHandler[];
@@ -56,7 +58,9 @@ export async function createServer(parts: ServerParts) {
   const jobs = startJobs(runtime);
 
   const app = express().disable('x-powered-by').disable('etag');
-  app.set('trust proxy', parts.trustedProxies ?? false);
+  app.set('trust proxy', parts.proxy?.addresses ?? false);
+  const tlsProxy = parts.tls ? undefined : parts.proxy;
+  if (tlsProxy) app.use(tlsOnly(tlsProxy));
   app.use(...(parts.middleware ?? []), helmet.strictTransportSecurity(), helmet.noSniff());
   bindRoutes(app, runtime, createGate(authenticate, parts.rateLimitPerMinute));
   if (parts.webFolder) app.use(webApp(parts.webFolder));
@@ -65,12 +69,15 @@ export async function createServer(parts: ServerParts) {
   const server = parts.tls ? createHttpsServer(parts.tls, app) : createHttpServer(app);
   // Longer than proxies keep theirs, so that none sends a request down a closing connection.
   server.keepAliveTimeout = 125_000;
-  realtime.attach(server);
+  // Node's five minutes would cut off a 10 MB upload on a weak signal.
+  server.requestTimeout = 20 * MINUTE;
+  realtime.attach(server, tlsProxy && cameOverTls(tlsProxy));
   await once(server.listen({ port: parts.port, host: parts.host, backlog: 2048 }), 'listening');
 
   return {
     runtime,
     jobs,
+    catchEveryoneUp: realtime.catchEveryoneUp,
     port: (server.address() as AddressInfo).port,
     /** Finishes the requests and jobs in flight. */
     async stop() {

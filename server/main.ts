@@ -4,7 +4,6 @@ import { join } from 'node:path';
 import { createServer } from './create-server';
 import { collegeSignIn } from './features/sign-in';
 import { openMigrated } from './open-migrated';
-import { tlsOnly } from './platform/http/tls-only';
 import { createLog } from './platform/log';
 import { onShutdown, runProgram } from './platform/program';
 import { relaySender } from './platform/push';
@@ -33,11 +32,12 @@ runProgram(async () => {
     port: settings.PORT,
     rateLimitPerMinute: settings.RATE_LIMIT_PER_MINUTE,
     tls,
-    trustedProxies: settings.TLS_PROXY,
-    middleware: tls ? [] : [tlsOnly(settings.PUBLIC_URL)],
+    proxy: settings.TLS_PROXY && { addresses: settings.TLS_PROXY, publicUrl: settings.PUBLIC_URL },
     webFolder: join(import.meta.dirname, '../web'),
   });
   onShutdown(server.stop);
+  // This process may replace one that was killed between a commit and its events.
+  server.catchEveryoneUp();
   // Said at any log level: whatever starts the server may be waiting for it.
   createLog('info').info({ port: server.port }, 'Verandah is listening');
 });

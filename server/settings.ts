@@ -1,6 +1,7 @@
 // The production server's settings, read from the environment.
 
 import { readFileSync } from 'node:fs';
+import { createSecureContext } from 'node:tls';
 import pg from 'pg';
 import { z } from 'zod';
 import type { CollegeSettings } from './platform/scope';
@@ -18,12 +19,14 @@ function succeeds(attempt: () => unknown) {
 }
 
 const required = z.string('is required');
-const list = required.transform(value =>
-  value
-    .toLowerCase()
-    .split(/[\s,]+/)
-    .filter(Boolean)
-);
+const list = required
+  .transform(value =>
+    value
+      .toLowerCase()
+      .split(/[\s,]+/)
+      .filter(Boolean)
+  )
+  .refine(items => items.length, 'is required');
 
 function whole(min: number, max: number) {
   const rule = `must be a whole number from ${min} to ${max}`;
@@ -114,6 +117,15 @@ export const productionSettings = collegeSettings
     {
       path: ['TLS_CERT_FILE'],
       error: 'and TLS_KEY_FILE are required, unless TLS_PROXY gives the address of a TLS proxy',
+      when: () => true,
+    }
+  )
+  .refine(
+    ({ TLS_CERT_FILE: cert, TLS_KEY_FILE: key }) =>
+      cert && key ? succeeds(() => createSecureContext({ cert, key })) : !cert && !key,
+    {
+      path: ['TLS_KEY_FILE'],
+      error: 'must hold the key of the certificate in TLS_CERT_FILE, both in PEM',
       when: () => true,
     }
   );

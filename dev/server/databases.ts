@@ -44,6 +44,39 @@ export async function createScratchDatabase(templateUrl?: string) {
   };
 }
 
+/** An empty database whose owner, as in production, is no superuser. */
+export async function createOwnedDatabase() {
+  const scratch = await createScratchDatabase();
+  const { rows } = await onServer(sql`show is_superuser`);
+  if (rows[0]?.is_superuser !== 'on') return scratch;
+  const [username, password] = [nameOf(scratch.url), randomBytes(16).toString('hex')];
+  await onServer(
+    sql.raw(
+      `create role ${username} login password '${password}'; alter database ${username} owner to ${username}`
+    )
+  );
+  return {
+    url: Object.assign(new URL(scratch.url), { username, password }).href,
+    async drop() {
+      await scratch.drop();
+      await onServer(sql.raw(`drop role ${username}`));
+    },
+  };
+}
+
+/** Ends one database's connections and refuses new ones, until the function that it gives is called. */
+export async function cutOff(url: string) {
+  const allow = (allowed: boolean) =>
+    onServer(
+      sql`alter database ${sql.identifier(nameOf(url))} allow_connections ${sql.raw(String(allowed))}`
+    );
+  await allow(false);
+  await onServer(
+    sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = ${nameOf(url)} and backend_type = 'client backend'`
+  );
+  return () => allow(true);
+}
+
 export async function openMigrated(url: string, log = createLog('error')) {
   const database = openDatabase(url, log);
   await database.applyMigrations('server/migrations');

@@ -1,6 +1,6 @@
 // Duty shifts and the numbers that members dial.
 
-import { clockIn, dayIn, instantIn, shiftDay, type Instant } from './college-time';
+import { type Instant } from './college-time';
 
 export const emergencyNumber = '000';
 
@@ -11,7 +11,3 @@ export const isPhoneNumber = (phone: string) =>
 
 export const isOnAt = (shift: { startsAt: Instant; endsAt: Instant }, now: number) =>
   +new Date(shift.startsAt) <= now && now < +new Date(shift.endsAt);
-
-/** The same wall-clock time some weeks on, or null when daylight saving skips it. */
-export const weeksLater = (zone: string, instant: Instant, weeks: number) =>
-  instantIn(zone, shiftDay(dayIn(zone, instant), 7 * weeks), clockIn(zone, instant));

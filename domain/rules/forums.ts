@@ -1,11 +1,7 @@
 // Who may see and do what in the forums.
 
-import { isStaff, type Role } from './roles';
-
-interface Viewer {
-  id: string;
-  role: Role;
-}
+import type { Viewer } from './queues';
+import { isStaff } from './roles';
 
 interface Authored {
   authorId: string;

@@ -90,3 +90,38 @@ test('socket events cross servers, and signing out closes the socket', async ({
   await expect.poll(() => socket.connected).toBe(false);
   await expect(listen(college, resident)).rejects.toThrow('signed_out');
 });
+
+test('a roster under a used key is never reported as imported when it was not', async ({
+  admin,
+}) => {
+  const send = row =>
+    admin.call('POST /users/import', {
+      query: { apply: 'true' },
+      headers: { 'Idempotency-Key': 'roster' },
+      file: { name: 'roster.csv', bytes: `Name,Email\n${row}` },
+    });
+  expect((await send('Al,al@college.example')).added).toHaveLength(1);
+  expect((await send('Al,al@college.example')).unchanged).toHaveLength(1);
+  for (const row of ['Bo,bo@college.example', 'Bo,nonsense'])
+    expect((await refusal(send(row))).code).toBe('key_reused');
+});
+
+test('a repeated change to a request acts once, but a new comment in it is kept', async ({
+  resident,
+  staff,
+}) => {
+  const params = await resident.call('POST /requests', {
+    body: { category: 'it', location: 'Hall', description: 'No Wi-Fi' },
+  });
+  const start = comment =>
+    staff.call('PATCH /requests/:id', {
+      params,
+      body: { state: 'in_progress', version: params.version, comment },
+    });
+  for (const comment of ['On my way', 'On my way', 'There at noon']) await start(comment);
+  const { timeline } = await resident.call('GET /requests/:id', { params });
+  expect(timeline.filter(({ kind }) => kind === 'comment').map(({ body }) => body)).toEqual([
+    'On my way',
+    'There at noon',
+  ]);
+});

@@ -47,3 +47,12 @@ test('a database on another host gets verified TLS, and one on this host is left
 test('domains are read in lower case', () => {
   expect(read().COLLEGE_DOMAINS).toEqual(['college.example', 'students.college.example']);
 });
+
+test('an empty list, half a certificate and a file that is no certificate are named', () => {
+  expect(() => read({ COLLEGE_DOMAINS: ',' })).toThrow('COLLEGE_DOMAINS is required');
+  expect(() => read({ TLS_PROXY: ',' })).toThrow('TLS_PROXY is required');
+  expect(() => read({ TLS_CERT_FILE: 'package.json' })).toThrow('TLS_KEY_FILE must');
+  expect(() => read({ TLS_CERT_FILE: 'package.json', TLS_KEY_FILE: 'package.json' })).toThrow(
+    'TLS_KEY_FILE must'
+  );
+});

@@ -120,8 +120,8 @@ CREATE TABLE "documents" (
 	"version" integer NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"sort_title" text GENERATED ALWAYS AS (search_form(title)) STORED NOT NULL,
-	"title_keys" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(search_words(title))) STORED,
-	"search_keys" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(search_words(title || ' ' || words))) STORED,
+	"title_keys" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(tagged('', search_words(title)))) STORED,
+	"search_keys" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(tagged('', search_words(title || ' ' || words)))) STORED,
 	CONSTRAINT "documents_one_content" CHECK (num_nonnulls("documents"."file_id", "documents"."body") = 1)
 );
 --> statement-breakpoint
@@ -508,6 +508,7 @@ CREATE INDEX "expenses_queue" ON "expenses" USING btree ("submitted_at","id") WH
 CREATE INDEX "expenses_receipt" ON "expenses" USING btree ("receipt_id");--> statement-breakpoint
 CREATE INDEX "expenses_search" ON "expenses" USING gin ("search_keys") WITH (gin_pending_list_limit=64);--> statement-breakpoint
 CREATE INDEX "attachments_file" ON "attachments" USING btree ("file_id");--> statement-breakpoint
+CREATE INDEX "files_uploader" ON "files" USING btree ("uploader_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "forums_name" ON "forums" USING btree (lower("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "posts_order" ON "posts" USING btree ("thread_id","position");--> statement-breakpoint
 CREATE INDEX "reports_open" ON "reports" USING btree ("created_at","id") WHERE "reports"."closed_at" is null;--> statement-breakpoint

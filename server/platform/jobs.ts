@@ -15,6 +15,7 @@ const WAKE_DELAY_MS = 100;
 function schedule(job: Job, runtime: Runtime) {
   let lastRun: Promise<unknown> = Promise.resolve();
   let pendingWake: NodeJS.Timeout | undefined;
+  let stopped = false;
 
   const runNext = () =>
     (lastRun = lastRun
@@ -25,11 +26,14 @@ function schedule(job: Job, runtime: Runtime) {
       })
       .catch(err => runtime.log.error({ err, job: job.name }, 'A job failed')));
 
-  const wake = () => void (pendingWake ??= setTimeout(runNext, WAKE_DELAY_MS));
+  function wake() {
+    if (!stopped) pendingWake ??= setTimeout(runNext, WAKE_DELAY_MS);
+  }
   const interval = setInterval(wake, job.everyMs);
   wake();
 
   function stop() {
+    stopped = true;
     clearInterval(interval);
     clearTimeout(pendingWake);
     return lastRun;

@@ -1,7 +1,8 @@
 // The words of a Markdown text, for excerpts and search.
 
 import { decode } from 'html-entities';
-import { lexer, type MarkedToken, type Token } from 'marked';
+import type { MarkedToken, Token } from 'marked';
+import { markdownTokens } from '@domain/rules/markdown';
 
 const inlineTypes = new Set(['text', 'strong', 'em', 'del', 'link', 'codespan', 'escape']);
 
@@ -21,4 +22,5 @@ const join = (tokens: Token[]) =>
     .map(token => (inlineTypes.has(token.type) ? wordsOf(token) : ` ${wordsOf(token)} `))
     .join('');
 
-export const plainTextOf = (markdown: string) => join(lexer(markdown)).replace(/\s+/g, ' ').trim();
+export const plainTextOf = (markdown: string) =>
+  join(markdownTokens(markdown)).replace(/\s+/g, ' ').trim();

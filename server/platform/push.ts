@@ -19,12 +19,12 @@ interface PushFailure {
 }
 
 export interface PushSender {
-  /** Rejects when the messages should be tried again. */
+  /** Takes up to `MOST_PUSHES_AT_ONCE`, and rejects when they should be tried again. */
   send(messages: PushMessage[]): Promise<PushFailure[]>;
 }
 
-const RELAY_BATCH = 100;
-const RELAY_TIMEOUT_MS = 15_000;
+export const MOST_PUSHES_AT_ONCE = 100;
+export const RELAY_TIMEOUT_MS = 15_000;
 // BadDeviceToken is left out: it may mean only that the relay uses the wrong Apple environment.
 const deadTokenError = /Unregistered|Requested entity was not found/;
 
@@ -45,7 +45,7 @@ function toRelayNotification(push: PushMessage, iosBundleId: string) {
 }
 
 export function relaySender(relayUrl: string, iosBundleId: string): PushSender {
-  async function post(messages: PushMessage[]) {
+  async function send(messages: PushMessage[]) {
     const notifications = messages.map(message => toRelayNotification(message, iosBundleId));
     const response = await fetch(`${relayUrl.replace(/\/$/, '')}/api/push`, {
       method: 'POST',
@@ -55,18 +55,11 @@ export function relaySender(relayUrl: string, iosBundleId: string): PushSender {
       signal: AbortSignal.timeout(RELAY_TIMEOUT_MS),
     });
     if (!response.ok) throw new Error(`The push relay answered ${response.status}`);
-    return relayAnswer.parse(await response.json()).logs ?? [];
+    const { logs } = relayAnswer.parse(await response.json());
+    return (logs ?? []).map(failure => ({
+      ...failure,
+      isDead: deadTokenError.test(failure.error),
+    }));
   }
-
-  return {
-    async send(messages) {
-      const failures: PushFailure[] = [];
-      for (let start = 0; start < messages.length; start += RELAY_BATCH) {
-        for (const { token, error } of await post(messages.slice(start, start + RELAY_BATCH))) {
-          failures.push({ token, error, isDead: deadTokenError.test(error) });
-        }
-      }
-      return failures;
-    },
-  };
+  return { send };
 }

@@ -1,9 +1,10 @@
 // Socket.IO, signed in with the API's token and shared between processes through PostgreSQL.
 
-import type { Server as HttpServer } from 'node:http';
+import type { Server as HttpServer, IncomingMessage } from 'node:http';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Pool } from 'pg';
-import { Server } from 'socket.io';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { Server, type Socket } from 'socket.io';
 import type { LiveEvent, LiveIds } from '@domain/contract/live';
 import { isStaff } from '@domain/rules/roles';
 import { poolForAdapter } from './database/adapter-pool';
@@ -13,46 +14,66 @@ import type { Actor, Audience } from './scope';
 export type Realtime = ReturnType<typeof createRealtime>;
 export type Authenticate = (token: string) => Promise<Actor | null>;
 
+// Both are for one member in one process.
+const MOST_SOCKETS = 50;
+const CONNECTIONS_PER_MINUTE = 300;
+
 const memberRoom = (id: string) => `member:${id}`;
 const sessionRoom = (id: string) => `session:${id}`;
+const refuse = (reason: string) => () => Promise.reject(new Error(reason));
 
 export function createRealtime(pool: Pool, authenticate: Authenticate, log: Log) {
   const errorHandler = (err: Error) => log.warn({ err }, 'A socket event may have been lost');
-  // Events were missed meanwhile. Clients reconnect, which checks their sessions, and refetch.
-  const lent = poolForAdapter(pool, () => io.sockets.sockets.forEach(({ conn }) => conn.close()));
+  const connections = new RateLimiterMemory({ points: CONNECTIONS_PER_MINUTE, duration: 60 });
+  const lent = poolForAdapter(pool, catchEveryoneUp);
   const io: Server = new Server({
     adapter: createAdapter(lent.pool, { errorHandler }),
     serveClient: false,
-    // Clients send nothing but their token.
+    // Clients send nothing but their token, and send that at once.
     maxHttpBufferSize: 4096,
+    connectTimeout: 15_000,
   });
 
-  io.use((socket, next) => {
+  const dropConnections = () => io.sockets.sockets.forEach(({ conn }) => conn.close());
+  io.on('catch up', dropConnections);
+
+  /** For when events may have been lost. The clients of every process reconnect and refetch. */
+  function catchEveryoneUp() {
+    dropConnections();
+    io.serverSideEmit('catch up');
+  }
+
+  async function admit(socket: Socket) {
     const { token } = socket.handshake.auth;
-    if (typeof token !== 'string') return next(new Error('signed_out'));
-    authenticate(token).then(
-      member => {
-        socket.data = member;
-        next(member ? undefined : new Error('signed_out'));
-      },
-      () => next(new Error('unavailable'))
+    const member =
+      typeof token === 'string' && (await authenticate(token).catch(refuse('unavailable')));
+    if (!member) throw new Error('signed_out');
+    await connections.consume(member.id).catch(refuse('too_many'));
+    const open = io.sockets.adapter.rooms.get(memberRoom(member.id));
+    if (open && open.size >= MOST_SOCKETS) throw new Error('too_many');
+    socket.data = member;
+  }
+  io.use((socket, next) => void admit(socket).then(() => next(), next));
+
+  const checkSession = (socket: Socket) =>
+    authenticate(socket.handshake.auth.token).then(
+      current => current ?? socket.disconnect(true),
+      () => socket.conn.close()
     );
-  });
 
   io.on('connection', socket => {
     const member = socket.data as Actor;
     void socket.join([memberRoom(member.id), sessionRoom(member.sessionId)]);
     if (isStaff(member.role)) void socket.join('staff');
+    socket.onAny(() => socket.disconnect(true));
     // A session that ended between the check and the join has missed its disconnection.
-    authenticate(socket.handshake.auth.token).then(
-      current => current ?? socket.disconnect(true),
-      () => socket.conn.close()
-    );
+    void checkSession(socket);
   });
 
   // To Socket.IO, an empty list of rooms means everyone.
   return {
-    attach: (server: HttpServer) => void io.attach(server),
+    attach: (server: HttpServer, allows = (_request: IncomingMessage) => true) =>
+      void io.attach(server, { allowRequest: (request, decide) => decide(null, allows(request)) }),
     emit(audience: Audience, event: LiveEvent, ids: LiveIds = {}) {
       if (audience === 'everyone') io.emit(event, ids);
       else if (audience === 'staff') io.to('staff').emit(event, ids);
@@ -61,6 +82,8 @@ export function createRealtime(pool: Pool, authenticate: Authenticate, log: Log)
     disconnect(sessionIds: string[]) {
       if (sessionIds.length) io.in(sessionIds.map(sessionRoom)).disconnectSockets(true);
     },
+    catchEveryoneUp,
+    checkSessions: () => Promise.all([...io.sockets.sockets.values()].map(checkSession)),
     /** Also closes the HTTP server, once its requests have finished. */
     close: () => io.close().then(lent.close),
   };

@@ -11,7 +11,7 @@ export interface Runtime {
   college: CollegeSettings;
   database: Database;
   features: Feature[];
-  realtime: Pick<Realtime, 'emit' | 'disconnect'>;
+  realtime: Pick<Realtime, 'emit' | 'disconnect' | 'checkSessions'>;
   /** Null when the college has no relay. */
   push: PushSender | null;
   log: Log;

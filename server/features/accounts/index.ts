@@ -5,7 +5,7 @@ import type { Feature } from '@server/platform/feature';
 import { implement } from '@server/platform/http/handlers';
 import { changeMe } from './commands';
 import { loadMe } from './queries';
-import { clearExpiredSessions, endSession } from './sessions';
+import { clearExpiredSessions, closeStaleSockets, endSession } from './sessions';
 
 export const accountsFeature: Feature = {
   routes: implement(accountRoutes, {
@@ -13,7 +13,7 @@ export const accountsFeature: Feature = {
     'GET /me': call => loadMe(call, call.member.id),
     'PATCH /me': async call => loadMe(call, await call.write(tx => changeMe(tx, call.body))),
   }),
-  jobs: [clearExpiredSessions],
+  jobs: [clearExpiredSessions, closeStaleSockets],
   // A member's photo stands beside whatever they post, so every member may see it.
   fileReaders: { profile: async () => true },
 };

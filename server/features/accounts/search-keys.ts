@@ -2,7 +2,7 @@
 // n name, s slip in a name, d role or department, w whole room, r part of a room, e address.
 
 import { sql } from 'drizzle-orm';
-import { forEveryWord, typedWords } from '@server/platform/database/word-search';
+import { forEveryWord, typedWords } from '@server/platform/database/search';
 
 export type Searcher = 'resident' | 'staff' | 'admin';
 

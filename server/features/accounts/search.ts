@@ -3,9 +3,8 @@
 import { and, sql, type SQL } from 'drizzle-orm';
 import type { PageQuery } from '@domain/contract/fields';
 import type { Db } from '@server/platform/database/connection';
-import { pageLimit } from '@server/platform/database/paging';
+import { bestFirst, pageLimit } from '@server/platform/database/paging';
 import { prepared } from '@server/platform/database/prepared';
-import { bestFirst } from '@server/platform/database/word-search';
 import { memberQueries, type Searcher } from './search-keys';
 import { users, type Account, type accountColumns } from './tables';
 

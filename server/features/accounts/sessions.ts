@@ -3,7 +3,7 @@
 import DataLoader from 'dataloader';
 import { and, eq, gt, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import type { Session } from '@domain/contract/accounts';
-import { DAY, HOUR } from '@domain/rules/college-time';
+import { DAY, HOUR, MINUTE } from '@domain/rules/college-time';
 import type { Role } from '@domain/rules/roles';
 import type { Db } from '@server/platform/database/connection';
 import { arg, prepared } from '@server/platform/database/prepared';
@@ -92,4 +92,11 @@ export const clearExpiredSessions: Job = {
   name: 'clear expired sessions',
   everyMs: HOUR,
   run: ({ database, clock }) => database.db.delete(sessions).where(lt(sessions.expiresAt, clock())),
+};
+
+/** Word of an ended session can be lost between processes, like any event. */
+export const closeStaleSockets: Job = {
+  name: 'close stale sockets',
+  everyMs: MINUTE,
+  run: ({ realtime }) => realtime.checkSessions(),
 };

@@ -13,8 +13,7 @@ import {
 import type { NotifyPrefs } from '@domain/rules/notifications';
 import { roles } from '@domain/rules/roles';
 import { instant, primaryId } from '@server/platform/database/columns';
-import { searchForm } from '@server/platform/database/search';
-import { searchKeys } from '@server/platform/database/word-search';
+import { searchForm, searchKeys } from '@server/platform/database/search';
 import { memberKeys } from './search-keys';
 
 export const memberRole = pgEnum('member_role', roles);

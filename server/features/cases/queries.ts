@@ -8,11 +8,11 @@ import { newestFirst, pageLimit } from '@server/platform/database/paging';
 import { arg, prepared, type RowOf } from '@server/platform/database/prepared';
 import type { Call } from '@server/platform/scope';
 import { personColumns, presentPerson } from '../accounts/person';
+import { onStaff } from '../accounts/staff';
 import { users } from '../accounts/tables';
 import { linesOf, personJson, type PersonRow } from '../queues/lines';
 import { sidedBy } from '../queues/policy';
 import { createQueue, notMine, type View } from '../queues/queue';
-import { onStaff } from '../queues/staff';
 import { caseMessages, cases } from './tables';
 
 export const withSide = sidedBy(caseSideOf, 'case');

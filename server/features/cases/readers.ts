@@ -9,9 +9,10 @@ import { invalid } from '@server/platform/http/refusal';
 import type { Job } from '@server/platform/jobs';
 import { transact } from '@server/platform/runtime';
 import type { Scope, Tx } from '@server/platform/scope';
+import { holdStaff, leavesStaff } from '../accounts/staff';
 import { retract } from '../notifications/notify';
 import { notifications } from '../notifications/tables';
-import { holdStaff, leavesStaff, stopFollowing } from '../queues/staff';
+import { stopFollowing } from '../queues/staff';
 import { cases } from './tables';
 import { firstToHear, hint, readersOf, tellMember, tellStaff, type Case } from './telling';
 

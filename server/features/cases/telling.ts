@@ -3,9 +3,9 @@
 import type { LiveEvent, LiveIds } from '@domain/contract/live';
 import { caseSideOf } from '@domain/rules/cases';
 import type { Audience, SystemTx } from '@server/platform/scope';
+import { holdStaff } from '../accounts/staff';
 import { notify } from '../notifications/notify';
 import { watchersOf } from '../queues/alerts';
-import { holdStaff } from '../queues/staff';
 import type { cases } from './tables';
 
 export type Case = typeof cases.$inferSelect;

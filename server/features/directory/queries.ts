@@ -1,4 +1,4 @@
-import { and, eq, or, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { DirectoryQuery, ProfileCard } from '@domain/contract/directory';
 import { sharedDetails } from '@domain/rules/directory';
 import { isStaff } from '@domain/rules/roles';
@@ -6,6 +6,7 @@ import { arg, prepared, type RowOf } from '@server/platform/database/prepared';
 import { found } from '@server/platform/http/refusal';
 import type { Actor, Call } from '@server/platform/scope';
 import { personColumns, presentPerson } from '../accounts/person';
+import { inDirectory, viewerArgs } from '../accounts/policy';
 import { memberFinder, memberGroup } from '../accounts/search';
 import { users } from '../accounts/tables';
 
@@ -19,13 +20,7 @@ const cardColumns = {
   directoryVisible: users.directoryVisible,
 };
 
-const viewerOf = ({ id, role }: Actor) => ({ viewerId: id, viewerIsStaff: isStaff(role) });
-
-const visible = and(
-  users.active,
-  or(users.directoryVisible, arg('viewerIsStaff'), eq(users.id, arg('viewerId')))
-);
-const listed = and(visible, sql`${arg('filter')} in ('all', ${memberGroup})`);
+const listed = and(inDirectory, sql`${arg('filter')} in ('all', ${memberGroup})`);
 
 const findAsResident = memberFinder('resident', cardColumns, listed);
 const findAsStaff = memberFinder('staff', cardColumns, listed);
@@ -34,7 +29,7 @@ const selectCard = prepared(db =>
   db
     .select(cardColumns)
     .from(users)
-    .where(and(eq(users.id, arg('id')), visible))
+    .where(and(eq(users.id, arg('id')), inDirectory))
 );
 
 const presentCard = (viewer: Actor, row: RowOf<typeof selectCard>): ProfileCard => ({
@@ -46,9 +41,9 @@ const presentCard = (viewer: Actor, row: RowOf<typeof selectCard>): ProfileCard 
 });
 
 export const loadCard = async ({ db, member }: Call, id: string) =>
-  presentCard(member, found(await selectCard(db, { id, ...viewerOf(member) }), 'person'));
+  presentCard(member, found(await selectCard(db, { id, ...viewerArgs(member) }), 'person'));
 
 export function searchDirectory({ db, member }: Call, query: DirectoryQuery) {
   const find = isStaff(member.role) ? findAsStaff : findAsResident;
-  return find(db, { ...query, ...viewerOf(member) }, row => presentCard(member, row));
+  return find(db, { ...query, ...viewerArgs(member) }, row => presentCard(member, row));
 }

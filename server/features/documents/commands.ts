@@ -20,9 +20,6 @@ const lockDocument = prepared(db => {
     .for('update');
 });
 
-/** PostgreSQL can't index a word of over 2 kB, so long runs are broken up. */
-const wordsOf = (body: string) => plainTextOf(body).replace(/\S{100}/gu, '$& ');
-
 async function replaceContent(tx: Tx, id: string, before: Content, change: Partial<DocumentInput>) {
   const content = withContent(before, change);
   const problem = contentProblem(content);
@@ -37,7 +34,7 @@ async function replaceContent(tx: Tx, id: string, before: Content, change: Parti
       accept: 'pdf',
     });
   }
-  return { ...content, words: wordsOf(content.body ?? ''), updatedAt: tx.now };
+  return { ...content, words: plainTextOf(content.body ?? ''), updatedAt: tx.now };
 }
 
 async function record(tx: Tx, verb: string, id: string, title: string) {

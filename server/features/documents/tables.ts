@@ -2,8 +2,7 @@ import { sql } from 'drizzle-orm';
 import { check, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { documentSections } from '@domain/rules/documents';
 import { instant, primaryId } from '@server/platform/database/columns';
-import { searchForm } from '@server/platform/database/search';
-import { searchKeys } from '@server/platform/database/word-search';
+import { searchForm, searchKeys } from '@server/platform/database/search';
 import { files } from '../files/tables';
 
 export const documentSection = pgEnum('document_section', documentSections);
@@ -23,9 +22,11 @@ export const documents = pgTable(
     sortTitle: text()
       .notNull()
       .generatedAlwaysAs(searchForm(sql`title`)),
-    titleKeys: searchKeys().generatedAlwaysAs(sql`array_to_tsvector(search_words(title))`),
+    titleKeys: searchKeys().generatedAlwaysAs(
+      sql`array_to_tsvector(tagged('', search_words(title)))`
+    ),
     searchKeys: searchKeys().generatedAlwaysAs(
-      sql`array_to_tsvector(search_words(title || ' ' || words))`
+      sql`array_to_tsvector(tagged('', search_words(title || ' ' || words)))`
     ),
   },
   table => [

@@ -3,7 +3,6 @@
 import { and, eq, gt } from 'drizzle-orm';
 import type { Attendee } from '@domain/contract/events';
 import type { PageQuery } from '@domain/contract/fields';
-import { formatIn } from '@domain/rules/college-time';
 import { listProblem } from '@domain/rules/events';
 import { byPosition, pageLimit } from '@server/platform/database/paging';
 import { arg, only, prepared, type RowOf } from '@server/platform/database/prepared';
@@ -59,17 +58,14 @@ export async function listAttendees(call: Call, eventId: string, query: PageQuer
 export async function exportAttendees(call: Call, eventId: string) {
   await loadEvent(call, eventId);
   const rows = await selectAttendees(call.db, { eventId, position: 0, limit: null });
-  return csvAnswer('attendees.csv', [
-    ['Name', 'Room', 'Status', 'Waitlist position', 'Attended', 'Signed up'],
-    ...rows.map(row => [
-      row.member.name,
-      row.room,
-      row.position ? 'Waitlisted' : 'Confirmed',
-      row.position,
-      row.attended ? 'Yes' : 'No',
-      formatIn(call.college.timeZone, row.createdAt, 'yyyy-MM-dd HH:mm'),
-    ]),
-  ]);
+  return csvAnswer(call, 'attendees.csv', rows, {
+    Name: row => row.member.name,
+    Room: row => row.room,
+    Status: row => (row.position ? 'Waitlisted' : 'Confirmed'),
+    'Waitlist position': row => row.position,
+    Attended: row => row.attended,
+    'Signed up': row => row.createdAt,
+  });
 }
 
 const nameOf = async ({ db }: Tx, id: string) => only(await selectUser(db, { id })).name;

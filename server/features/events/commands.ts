@@ -11,12 +11,12 @@ import { onBreach } from '@server/platform/database/faults';
 import { only } from '@server/platform/database/prepared';
 import { invalid } from '@server/platform/http/refusal';
 import type { Tx } from '@server/platform/scope';
+import { checkedSpan, repeatedAfter, weeklySpans } from '@server/platform/spans';
 import { audit } from '../audit/record';
 import { loadPlace } from '../places/queries';
 import { isHeld } from './queries';
 import { lockEvent, lockSeries, settleSeats, tell } from './seats';
 import { events, signups, type EventRow } from './tables';
-import { checkedSpan, repeatedAfter, weeklySpans } from './times';
 
 const refuseUnknownPlace = onBreach('events_place_id_places_id_fk', () =>
   invalid('placeId', "That place isn't on the map")
@@ -32,7 +32,7 @@ async function record(tx: Tx, verb: string, { id, title }: EventRow, sessions: n
 export async function createEvent(tx: Tx, { repeat, ...details }: NewEvent) {
   const zone = tx.college.timeZone;
   const span = checkedSpan(zone, details);
-  const spans = repeat ? weeklySpans(zone, span, repeat) : [span];
+  const spans = repeat ? weeklySpans(zone, span, { ...repeat, field: 'repeat' }) : [span];
   const seriesId = spans.length > 1 ? randomUUID() : null;
   const created = await tx.db
     .insert(events)

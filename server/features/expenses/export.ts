@@ -10,15 +10,15 @@ import { details, views } from './queries';
 import { expenses } from './tables';
 
 export async function exportExpenses(
-  { db, now, college }: Call,
+  call: Call,
   { filter, q }: { filter: ExpenseFilter; q: string }
 ) {
-  const claims = await details(db)
+  const claims = await details(call.db)
     .where(and(views[filter].where, q ? matchesSearch(expenses) : undefined))
     .orderBy(expenses.submittedAt, expenses.id)
     .execute({ q });
-  const dayOf = (instant: Date | null) => instant && dayIn(college.timeZone, instant);
-  const columns: Record<string, (claim: (typeof claims)[number]) => string | number | null> = {
+  const dayOf = (instant: Date | null) => instant && dayIn(call.college.timeZone, instant);
+  return csvAnswer(call, `expenses-${filter}-${dayOf(call.now)}.csv`, claims, {
     Date: claim => claim.date,
     Member: claim => claim.member.name,
     Category: claim => claim.category,
@@ -26,14 +26,10 @@ export async function exportExpenses(
     'Amount (AUD)': claim => claim.amountCents / 100,
     Status: claim => claim.state,
     Submitted: claim => dayOf(claim.submittedAt),
-    'Reviewed by': claim => claim.reviewer?.name ?? null,
+    'Reviewed by': claim => claim.reviewer?.name,
     'Review note': claim => claim.reviewNote,
     Paid: claim => dayOf(claim.paidAt),
     'Payment reference': claim => claim.paymentReference,
     'Claim id': claim => claim.id,
-  };
-  return csvAnswer(`expenses-${filter}-${dayOf(now)}.csv`, [
-    Object.keys(columns),
-    ...claims.map(claim => Object.values(columns).map(cellOf => cellOf(claim))),
-  ]);
+  });
 }

@@ -11,8 +11,9 @@ import { highestId, keyset, pageLimit } from '@server/platform/database/paging';
 import { arg, prepared, type RowOf } from '@server/platform/database/prepared';
 import type { Call } from '@server/platform/scope';
 import { presentPerson } from '../accounts/person';
+import { viewerArgs } from '../accounts/policy';
 import { users } from '../accounts/tables';
-import { viewerArgs, visible } from '../forums/policy';
+import { visible } from '../forums/policy';
 import { forums, threads } from '../forums/tables';
 import { news } from '../news/tables';
 

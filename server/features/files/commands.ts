@@ -1,7 +1,10 @@
 import { parse } from 'node:path';
-import { and, eq, lt, notExists } from 'drizzle-orm';
+import { and, count, eq, lt, notExists, sum } from 'drizzle-orm';
 import { DAY, HOUR } from '@domain/rules/college-time';
+import { limits } from '@domain/rules/limits';
+import type { Db } from '@server/platform/database/connection';
 import { arg, only, prepared } from '@server/platform/database/prepared';
+import { tooMany } from '@server/platform/http/refusal';
 import type { Job } from '@server/platform/jobs';
 import type { Tx } from '@server/platform/scope';
 import type { CleanFile } from './clean';
@@ -9,6 +12,18 @@ import { attachments, fileChunks, files, fileVariant } from './tables';
 
 export const CHUNK_BYTES = 512 * 1024;
 const UNATTACHED_KEPT_FOR = 2 * DAY;
+
+const MOST_UNATTACHED = { files: 200, bytes: 25 * limits.fileBytes };
+
+const isUnattached = (db: Db) =>
+  notExists(db.select().from(attachments).where(eq(attachments.fileId, files.id)));
+
+const selectUnattached = prepared(db =>
+  db
+    .select({ files: count(), bytes: sum(files.size).mapWith(Number) })
+    .from(files)
+    .where(and(eq(files.uploaderId, arg('memberId')), isUnattached(db)))
+);
 
 const insertChunk = prepared(db =>
   db.insert(fileChunks).values({
@@ -20,6 +35,13 @@ const insertChunk = prepared(db =>
 );
 
 export async function storeFile({ db, member, now }: Tx, givenName: string, file: CleanFile) {
+  const held = only(await selectUnattached(db, { memberId: member.id }));
+  if (
+    held.files >= MOST_UNATTACHED.files ||
+    held.bytes + file.full.length > MOST_UNATTACHED.bytes
+  ) {
+    throw tooMany("You've uploaded too many files without using them. They clear after two days.");
+  }
   const { id } = only(
     await db
       .insert(files)
@@ -48,10 +70,5 @@ export const clearUnattachedFiles: Job = {
   run: ({ database: { db }, clock }) =>
     db
       .delete(files)
-      .where(
-        and(
-          lt(files.createdAt, new Date(+clock() - UNATTACHED_KEPT_FOR)),
-          notExists(db.select().from(attachments).where(eq(attachments.fileId, files.id)))
-        )
-      ),
+      .where(and(lt(files.createdAt, new Date(+clock() - UNATTACHED_KEPT_FOR)), isUnattached(db))),
 };

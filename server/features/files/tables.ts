@@ -2,14 +2,18 @@ import { index, integer, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle
 import { bytes, instant, primaryId } from '@server/platform/database/columns';
 import { memberId } from '../accounts/tables';
 
-export const files = pgTable('files', {
-  id: primaryId(),
-  uploaderId: memberId().notNull(),
-  name: text().notNull(),
-  mediaType: text().notNull(),
-  size: integer().notNull(),
-  createdAt: instant().notNull(),
-});
+export const files = pgTable(
+  'files',
+  {
+    id: primaryId(),
+    uploaderId: memberId().notNull(),
+    name: text().notNull(),
+    mediaType: text().notNull(),
+    size: integer().notNull(),
+    createdAt: instant().notNull(),
+  },
+  table => [index('files_uploader').on(table.uploaderId)]
+);
 
 export const fileVariant = pgEnum('file_variant', ['full', 'thumb']);
 export type FileVariant = (typeof fileVariant.enumValues)[number];

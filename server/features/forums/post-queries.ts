@@ -8,8 +8,9 @@ import { arg, prepared, type RowOf } from '@server/platform/database/prepared';
 import { found } from '@server/platform/http/refusal';
 import type { Actor, Call } from '@server/platform/scope';
 import { presentPerson } from '../accounts/person';
+import { viewerArgs } from '../accounts/policy';
 import { users } from '../accounts/tables';
-import { viewerArgs, visible } from './policy';
+import { visible } from './policy';
 import { posts, threads } from './tables';
 import { loadThread } from './thread-queries';
 

@@ -5,10 +5,11 @@ import { maySee, threadAbilities } from '@domain/rules/forums';
 import { arg, only, prepared } from '@server/platform/database/prepared';
 import { conflict, found } from '@server/platform/http/refusal';
 import type { Tx } from '@server/platform/scope';
+import { viewerArgs } from '../accounts/policy';
 import { users } from '../accounts/tables';
 import { notify } from '../notifications/notify';
 import { hintReaders } from './hints';
-import { viewerArgs, visible } from './policy';
+import { visible } from './policy';
 import { posts, threadMutes, threads } from './tables';
 
 const insertPost = prepared(db =>

@@ -5,10 +5,11 @@ import { excerptOf } from '@domain/rules/text';
 import { arg, only, prepared } from '@server/platform/database/prepared';
 import { forbidden, found } from '@server/platform/http/refusal';
 import type { Tx } from '@server/platform/scope';
+import { viewerArgs } from '../accounts/policy';
 import { audit } from '../audit/record';
 import { loadForum } from './forum-queries';
 import { hintReaders } from './hints';
-import { viewerArgs, visible } from './policy';
+import { visible } from './policy';
 import { addPost } from './reply';
 import { threadMutes, threads } from './tables';
 

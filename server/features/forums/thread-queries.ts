@@ -7,9 +7,10 @@ import { arg, prepared, type RowOf } from '@server/platform/database/prepared';
 import { found } from '@server/platform/http/refusal';
 import type { Call } from '@server/platform/scope';
 import { personColumns, presentPerson } from '../accounts/person';
+import { viewerArgs } from '../accounts/policy';
 import { users } from '../accounts/tables';
 import { loadForum } from './forum-queries';
-import { viewerArgs, visible } from './policy';
+import { visible } from './policy';
 import { forums, threadMutes, threads } from './tables';
 
 const summaryColumns = {

@@ -1,7 +1,11 @@
-import { and, eq, isNull, lt, ne, sql } from 'drizzle-orm';
+import { and, eq, isNull, like, lt, ne, sql } from 'drizzle-orm';
 import type { PushDevice } from '@domain/contract/notifications';
 import { DAY, HOUR } from '@domain/rules/college-time';
+import { isStaff } from '@domain/rules/roles';
+import { onBreach } from '@server/platform/database/faults';
 import { arg, prepared } from '@server/platform/database/prepared';
+import type { StandingChange } from '@server/platform/feature';
+import { signedOut } from '@server/platform/http/refusal';
 import type { Job } from '@server/platform/jobs';
 import type { Tx } from '@server/platform/scope';
 import { notifications, pushTokens } from './tables';
@@ -41,13 +45,23 @@ export async function registerDevice({ db, member }: Tx, { token, platform }: Pu
   await db
     .insert(pushTokens)
     .values({ token, ...owner })
-    .onConflictDoUpdate({ target: pushTokens.token, set: owner });
+    .onConflictDoUpdate({ target: pushTokens.token, set: owner })
+    .catch(onBreach('push_tokens_session_id_sessions_id_fk', signedOut));
 }
 
 export async function unregisterDevice({ db, member }: Tx, token: string) {
   await db
     .delete(pushTokens)
     .where(and(eq(pushTokens.token, token), eq(pushTokens.userId, member.id)));
+}
+
+/** An inbox must not go on telling of records that its member's new role can't see. */
+export async function forgetFormerWork({ db }: Tx, { memberId, after }: StandingChange) {
+  if (after.role === 'counsellor') return;
+  const closedOff = isStaff(after.role) ? '/manage/counselling' : '/manage/%';
+  await db
+    .delete(notifications)
+    .where(and(eq(notifications.userId, memberId), like(notifications.link, closedOff)));
 }
 
 export const clearOldNotifications: Job = {

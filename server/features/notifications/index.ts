@@ -3,7 +3,13 @@
 import { notificationRoutes } from '@domain/contract/notifications';
 import type { Feature } from '@server/platform/feature';
 import { implement } from '@server/platform/http/handlers';
-import { clearOldNotifications, markRead, registerDevice, unregisterDevice } from './commands';
+import {
+  clearOldNotifications,
+  forgetFormerWork,
+  markRead,
+  registerDevice,
+  unregisterDevice,
+} from './commands';
 import { sendPushes } from './outbox';
 import { loadPushHealth } from './push-health';
 import { countUnread, listInbox } from './queries';
@@ -18,4 +24,5 @@ export const notificationsFeature: Feature = {
     'GET /manage/push': call => loadPushHealth(call.runtime),
   }),
   jobs: [sendPushes, clearOldNotifications],
+  onStandingChange: forgetFormerWork,
 };

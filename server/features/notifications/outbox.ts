@@ -1,21 +1,24 @@
-// Pushes the notifications that are due. Their rows stay locked while the relay is asked, so two
-// processes never send the same one, and a killed process frees them at once.
+// Pushes the notifications that are due. A process claims a batch by putting off its due time, so
+// no other sends it, a killed process only delays it, and a slow relay holds no lock or connection.
 
-import { desc, inArray, lte } from 'drizzle-orm';
+import { desc, eq, inArray, lte } from 'drizzle-orm';
 import { DAY } from '@domain/rules/college-time';
 import { excerptOf } from '@domain/rules/text';
 import type { Db } from '@server/platform/database/connection';
 import type { Job } from '@server/platform/jobs';
-import type { PushMessage } from '@server/platform/push';
+import { MOST_PUSHES_AT_ONCE, RELAY_TIMEOUT_MS, type PushMessage } from '@server/platform/push';
 import type { Runtime } from '@server/platform/runtime';
+import { sessions } from '../accounts/tables';
 import { noteOutcome } from './push-health';
 import { notifications, pushTokens } from './tables';
 
 type Notification = typeof notifications.$inferSelect;
+type Batch = Awaited<ReturnType<typeof claimBatch>>;
 
-const BATCH = 100;
+const CLAIMED_FOR_MS = 2 * RELAY_TIMEOUT_MS;
 const RETRY_MS = 15_000;
 const STALE_AFTER = DAY;
+const MOST_DEVICES = 20;
 
 function wordsFor({ category, title, body, link }: Notification) {
   // Lock screens are public, and even a link would tell the relay that someone has an appointment.
@@ -24,67 +27,84 @@ function wordsFor({ category, title, body, link }: Notification) {
     : { title: excerptOf(title), body: excerptOf(body), link };
 }
 
-async function messagesFor(db: Db, due: Notification[]) {
-  const userIds = due.map(notification => notification.userId);
-  const devices = await db.select().from(pushTokens).where(inArray(pushTokens.userId, userIds));
-  return due.flatMap(notification =>
-    devices
-      .filter(device => device.userId === notification.userId)
-      .map(({ token, platform }): PushMessage => ({
-        token,
-        platform,
-        channel: notification.isSafety ? 'safety' : notification.category,
-        ...wordsFor(notification),
-      }))
-  );
-}
+/** The most recently used first. */
+const devicesOf = (db: Db, userIds: string[]) =>
+  db
+    .select({ userId: pushTokens.userId, token: pushTokens.token, platform: pushTokens.platform })
+    .from(pushTokens)
+    .innerJoin(sessions, eq(sessions.id, pushTokens.sessionId))
+    .where(inArray(pushTokens.userId, userIds))
+    .orderBy(desc(sessions.expiresAt));
 
-/** Tells whether the relay took them. */
-async function deliver(db: Db, { push, clock, log }: Runtime, messages: PushMessage[]) {
-  if (!push || !messages.length) return true;
-  const failures = await push
-    .send(messages)
-    .catch(err => log.warn({ err }, 'Pushes failed and will be tried again'));
-  const tokensOf = (items: { token: string }[]) => items.map(({ token }) => token);
-  const dead = tokensOf(failures?.filter(({ isDead }) => isDead) ?? []);
-  if (dead.length) await db.delete(pushTokens).where(inArray(pushTokens.token, dead));
+const setDue = (db: Db, ids: string[], pushDueAt: Date | null) =>
+  db.update(notifications).set({ pushDueAt }).where(inArray(notifications.id, ids));
 
-  const refusal = failures?.find(({ isDead }) => !isDead);
-  if (refusal)
-    log.warn({ reason: refusal.error.replaceAll(refusal.token, '…') }, 'A push was refused');
-  await noteOutcome(
-    db,
-    clock(),
-    messages.filter(({ token }) => !dead.includes(token)),
-    tokensOf(failures ?? messages)
-  );
-  return failures !== undefined;
-}
-
-/** Tells whether to carry on with another batch. */
-async function sendBatch(db: Db, runtime: Runtime) {
-  const now = runtime.clock();
+/** As many as fit in one request to the relay, so that a batch never half succeeds. */
+async function claimBatch(db: Db, now: Date) {
+  const batch = { ids: [] as string[], messages: [] as PushMessage[] };
   const due = await db
     .select()
     .from(notifications)
     .where(lte(notifications.pushDueAt, now))
     .orderBy(desc(notifications.isSafety), notifications.pushDueAt)
-    .limit(BATCH)
+    .limit(MOST_PUSHES_AT_ONCE)
     .for('update', { skipLocked: true });
-  if (!due.length) return false;
+  if (!due.length) return batch;
 
-  const fresh = due.filter(({ createdAt }) => +now - +createdAt < STALE_AFTER);
-  const taken = await deliver(db, runtime, await messagesFor(db, fresh));
-  const pushDueAt = taken ? null : new Date(+now + RETRY_MS);
-  const ids = due.map(notification => notification.id);
-  await db.update(notifications).set({ pushDueAt }).where(inArray(notifications.id, ids));
-  return taken && due.length === BATCH;
+  const devices = await devicesOf(
+    db,
+    due.map(({ userId }) => userId)
+  );
+  for (const notification of due) {
+    const isFresh = +now - +notification.createdAt < STALE_AFTER;
+    const messages = devices
+      .filter(device => isFresh && device.userId === notification.userId)
+      .slice(0, MOST_DEVICES)
+      .map(({ token, platform }): PushMessage => ({
+        token,
+        platform,
+        channel: notification.isSafety ? 'safety' : notification.category,
+        ...wordsFor(notification),
+      }));
+    if (batch.messages.length + messages.length > MOST_PUSHES_AT_ONCE) break;
+    batch.ids.push(notification.id);
+    batch.messages.push(...messages);
+  }
+  await setDue(db, batch.ids, new Date(+now + CLAIMED_FOR_MS));
+  return batch;
+}
+
+/** Tells whether the relay took it. */
+async function deliver({ database, push, clock, log }: Runtime, { ids, messages }: Batch) {
+  const retryAt = new Date(+clock() + RETRY_MS);
+  const failures =
+    push && messages.length
+      ? await push
+          .send(messages)
+          .catch(err => void log.warn({ err }, 'Pushes failed and will be tried again'))
+      : [];
+  const refusal = failures?.find(({ isDead }) => !isDead);
+  if (refusal)
+    log.warn({ reason: refusal.error.replaceAll(refusal.token, '…') }, 'A push was refused');
+
+  const tokensOf = (items: { token: string }[]) => items.map(({ token }) => token);
+  const dead = tokensOf(failures?.filter(({ isDead }) => isDead) ?? []);
+  const tried = messages.filter(({ token }) => !dead.includes(token));
+  await database.transaction(async db => {
+    await setDue(db, ids, failures ? null : retryAt);
+    if (dead.length) await db.delete(pushTokens).where(inArray(pushTokens.token, dead));
+    await noteOutcome(db, clock(), tried, tokensOf(failures ?? messages));
+  });
+  return failures !== undefined;
 }
 
 export const sendPushes: Job = {
   name: 'send pushes',
-  everyMs: RETRY_MS,
+  everyMs: 5000,
   async run(runtime) {
-    while (await runtime.database.transaction(db => sendBatch(db, runtime)));
+    for (;;) {
+      const batch = await runtime.database.transaction(db => claimBatch(db, runtime.clock()));
+      if (!batch.ids.length || !(await deliver(runtime, batch))) return;
+    }
   },
 };

@@ -1,14 +1,13 @@
 // The college's members, as admins manage them.
 
 import { sql } from 'drizzle-orm';
-import { peopleRoutes, type RosterReport } from '@domain/contract/people';
-import { only } from '@server/platform/database/prepared';
+import { peopleRoutes } from '@domain/contract/people';
 import type { Feature } from '@server/platform/feature';
 import { implement } from '@server/platform/http/handlers';
 import { users } from '../accounts/tables';
 import { changeUser, enrol, retireUser, setAllActive } from './commands';
 import { listUsers, loadUser } from './queries';
-import { applyRoster, previewRoster } from './roster/import';
+import { importRoster, previewRoster } from './roster/import';
 import { readRoster } from './roster/read';
 
 export const peopleFeature: Feature = {
@@ -27,12 +26,9 @@ export const peopleFeature: Feature = {
       call.write(tx => setAllActive(tx, call.runtime.features, call.body.ids, call.body.active)),
     'POST /users/import': async call => {
       const rows = await readRoster(call.file.path);
-      if (call.query.apply === 'false') return previewRoster(call, rows);
-      const reports: RosterReport[] = [];
-      await call.write(
-        async tx => void reports.unshift(await applyRoster(tx, call.runtime.features, rows))
-      );
-      return only(reports);
+      return call.query.apply === 'true'
+        ? importRoster(call, call.runtime.features, rows)
+        : previewRoster(call, rows);
     },
   }),
   manageCounts: { members: sql`select count(*) from ${users} where ${users.active}` },

@@ -1,9 +1,8 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { PlaceQuery } from '@domain/contract/places';
-import { pageLimit } from '@server/platform/database/paging';
+import { bestFirst, pageLimit } from '@server/platform/database/paging';
 import { arg, prepared } from '@server/platform/database/prepared';
 import { holdsEveryWord } from '@server/platform/database/search';
-import { bestFirst } from '@server/platform/database/word-search';
 import { found } from '@server/platform/http/refusal';
 import type { Scope } from '@server/platform/scope';
 import { places } from './tables';
@@ -19,11 +18,11 @@ const selectPlace = prepared(db =>
 );
 
 const selectMatches = prepared(db => {
-  const rank = sql<number>`case when ${holdsEveryWord(searchName, arg('q'))} then 0 else 1 end`;
+  const rank = sql<number>`case when ${holdsEveryWord(searchName)} then 0 else 1 end`;
   return db
     .select({ place: columns, rank: rank.as('rank'), name: searchName })
     .from(places)
-    .where(and(holdsEveryWord(searchWords, arg('q')), bestFirst.after(rank, searchName, id)))
+    .where(and(holdsEveryWord(searchWords), bestFirst.after(rank, searchName, id)))
     .orderBy(row => [row.rank, searchName, id])
     .limit(pageLimit);
 });

@@ -3,13 +3,10 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { QueueAlerts } from '@domain/contract/queues';
 import { queueTopics, type QueueTopic } from '@domain/rules/queues';
-import { isStaff } from '@domain/rules/roles';
 import { arg, prepared } from '@server/platform/database/prepared';
-import type { StandingChange } from '@server/platform/feature';
 import type { Call, Scope, Tx } from '@server/platform/scope';
+import { onStaff } from '../accounts/staff';
 import { users } from '../accounts/tables';
-import { notifications } from '../notifications/tables';
-import { onStaff } from './staff';
 import { queueAlerts } from './tables';
 
 const otherStaff = sql`${onStaff} and ${users.id} <> all(${arg('except')})`;
@@ -51,11 +48,4 @@ export async function changeAlerts({ db, member }: Tx, change: Partial<QueueAler
           .delete(queueAlerts)
           .where(and(eq(queueAlerts.topic, topic), eq(queueAlerts.userId, member.id))));
   }
-}
-
-/** A demoted member's inbox must not go on telling of records that they can no longer see. */
-export async function forgetQueueNotices({ db }: Tx, { memberId, before, after }: StandingChange) {
-  if (!isStaff(before.role) || isStaff(after.role)) return;
-  const fromQueue = sql`${notifications.link} ~ '^/manage/(requests|cases|expenses)/'`;
-  await db.delete(notifications).where(and(eq(notifications.userId, memberId), fromQueue));
 }

@@ -3,7 +3,7 @@
 import { queueRoutes } from '@domain/contract/queues';
 import type { Feature } from '@server/platform/feature';
 import { implement } from '@server/platform/http/handlers';
-import { changeAlerts, forgetQueueNotices, loadAlerts } from './alerts';
+import { changeAlerts, loadAlerts } from './alerts';
 import { listStaff } from './staff';
 import { loadServicesSummary } from './summary';
 
@@ -17,5 +17,4 @@ export const queuesFeature: Feature = {
       return loadAlerts(call);
     },
   }),
-  onStandingChange: forgetQueueNotices,
 };

@@ -2,7 +2,8 @@
 
 import { sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
-import type { presentPerson } from '../accounts/person';
+import { isoText, jsonOf } from '@server/platform/database/json';
+import { personColumns, type presentPerson } from '../accounts/person';
 import { users } from '../accounts/tables';
 
 export type PersonRow = Parameters<typeof presentPerson>[0];
@@ -10,8 +11,7 @@ export type PersonRow = Parameters<typeof presentPerson>[0];
 type LineTable = PgTable &
   Record<'id' | 'position' | 'authorId' | 'body' | 'createdAt', AnyPgColumn>;
 
-export const personJson = sql`json_build_object(
-  'id', ${users.id}, 'name', ${users.name}, 'photoId', ${users.photoId})`;
+export const personJson = jsonOf(personColumns(users));
 
 /** Oldest first. `more` adds names and values to each line's JSON. */
 export const linesOf = <More>(lines: LineTable, where: SQL, more?: SQL) =>
@@ -19,7 +19,7 @@ export const linesOf = <More>(lines: LineTable, where: SQL, more?: SQL) =>
     select coalesce(json_agg(json_build_object(
       'id', ${lines.id},
       'body', ${lines.body},
-      'createdAt', to_char(${lines.createdAt}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+      'createdAt', ${isoText(lines.createdAt)},
       'author', (select ${personJson} from ${users} where ${users.id} = ${lines.authorId})
       ${more && sql`, ${more}`}
     ) order by ${lines.position}), '[]') from ${lines} where ${where})`;

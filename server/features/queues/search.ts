@@ -2,7 +2,7 @@
 // The record holds only the member's id (a key that begins with m), so a change of name is followed.
 
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { forEveryWord, searchKeys } from '@server/platform/database/word-search';
+import { forEveryWord, searchKeys } from '@server/platform/database/search';
 import { users } from '../accounts/tables';
 
 const memberKey = (id: SQLWrapper) => sql`('m' || replace(${id}::text, '-', ''))`;

@@ -9,14 +9,14 @@ import {
 import { arg, args, only, prepared } from '@server/platform/database/prepared';
 import { conflict, forbidden, invalid } from '@server/platform/http/refusal';
 import type { Tx } from '@server/platform/scope';
+import { holdStaff } from '../accounts/staff';
 import { audit } from '../audit/record';
 import { attachFiles } from '../files/attachments';
 import { watchersOf } from '../queues/alerts';
 import { refuseIfOvertaken } from '../queues/policy';
-import { holdStaff } from '../queues/staff';
 import { withSide } from './queries';
 import { requests } from './tables';
-import { addEntry, hint, tellMember, tellStaff } from './telling';
+import { addEntry, hasSaid, hint, tellMember, tellStaff } from './telling';
 
 type Held = Awaited<ReturnType<typeof holdRequest>>;
 
@@ -108,11 +108,11 @@ async function planChange(tx: Tx, before: Held, change: RequestChange) {
   // With an old version, the caller's own last change is arriving again after a lost answer.
   const isRepeat =
     version < before.version && state === before.state && assigneeId === before.assigneeId;
-  if (isRepeat) return null;
+  if (isRepeat && (!change.comment || (await hasSaid(tx, before.id, change.comment)))) return null;
   if (before.state === 'closed') {
     throw conflict('closed', 'This request is closed. If the problem is back, make a new one.');
   }
-  const move = change.state && deedOfMove(before, state);
+  const move = change.state && !isRepeat ? deedOfMove(before, state) : undefined;
   const assignment =
     assigneeId === before.assigneeId ? undefined : await deedOfAssignment(tx, before, assigneeId);
   const deeds = [assignment, move].filter(deed => deed !== undefined);

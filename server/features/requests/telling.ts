@@ -1,8 +1,9 @@
 // How what happens to a request gets onto its timeline, into inboxes and onto open screens.
 
+import { and, desc, eq } from 'drizzle-orm';
 import type { TimelineEntry } from '@domain/contract/requests';
 import { args, prepared } from '@server/platform/database/prepared';
-import type { SystemTx } from '@server/platform/scope';
+import type { SystemTx, Tx } from '@server/platform/scope';
 import { notify } from '../notifications/notify';
 import { requestEntries } from './tables';
 
@@ -18,6 +19,18 @@ export const addEntry = (
   kind: TimelineEntry['kind'],
   body: string
 ) => insertEntry(db, { requestId, kind, body, authorId: member?.id, createdAt: now });
+
+/** Whether these words are the caller's latest comment. */
+export async function hasSaid({ db, member }: Tx, id: string, words: string) {
+  const { requestId, authorId, kind, body, position } = requestEntries;
+  const [latest] = await db
+    .select({ body })
+    .from(requestEntries)
+    .where(and(eq(requestId, id), eq(authorId, member.id), eq(kind, 'comment')))
+    .orderBy(desc(position))
+    .limit(1);
+  return latest?.body === words;
+}
 
 export const tellMember = (tx: SystemTx, { id, userId, title: body }: Told, title: string) =>
   notify(tx, [userId], { category: 'cases', title, body, link: `/requests/${id}`, sourceId: id });

@@ -7,8 +7,9 @@ import type { StandingChange } from '@server/platform/feature';
 import type { Job } from '@server/platform/jobs';
 import { transact } from '@server/platform/runtime';
 import type { SystemTx, Tx } from '@server/platform/scope';
+import { leavesStaff } from '../accounts/staff';
 import { watchersOf } from '../queues/alerts';
-import { leavesStaff, stopFollowing } from '../queues/staff';
+import { stopFollowing } from '../queues/staff';
 import { requests } from './tables';
 import { addEntry, hint, tellMember, tellStaff } from './telling';
 

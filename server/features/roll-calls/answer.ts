@@ -1,10 +1,11 @@
 // Records an answer, from the member or from staff who have seen them.
 
-import { and, eq, inArray, ne } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { answerNames, type RollCallAnswer } from '@domain/rules/roll-calls';
 import { arg, prepared } from '@server/platform/database/prepared';
 import { found } from '@server/platform/http/refusal';
 import type { Tx } from '@server/platform/scope';
+import { onStaff } from '../accounts/staff';
 import { users } from '../accounts/tables';
 import { audit } from '../audit/record';
 import { idsOnDuty } from '../duty/queries';
@@ -41,7 +42,7 @@ async function responders(tx: Tx, startedById: string) {
   const rows = await tx.db
     .select({ id: users.id })
     .from(users)
-    .where(and(inArray(users.id, candidates), users.active, ne(users.role, 'resident')));
+    .where(and(inArray(users.id, candidates), onStaff));
   return rows.length ? rows.map(row => row.id) : 'staff';
 }
 

@@ -3,7 +3,7 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { EntryQuery, RollCallEntry } from '@domain/contract/roll-calls';
-import { dayIn, formatIn } from '@domain/rules/college-time';
+import { dayIn } from '@domain/rules/college-time';
 import { answerNames } from '@domain/rules/roll-calls';
 import { byPosition, pageLimit } from '@server/platform/database/paging';
 import { arg, prepared, type RowOf } from '@server/platform/database/prepared';
@@ -38,7 +38,7 @@ const selectEntries = prepared(db =>
       and(
         eq(entries.rollCallId, arg('rollCallId')),
         gt(entries.boardPosition, arg('position')),
-        sql`(${arg('q')} = '' or ${holdsEveryWord(nameAndRoom, arg('q'))})`
+        holdsEveryWord(nameAndRoom)
       )
     )
     .orderBy(entries.boardPosition)
@@ -63,19 +63,15 @@ export async function listEntries(call: Call, rollCallId: string, query: EntryQu
 }
 
 export async function exportEntries(call: Call, rollCallId: string) {
-  const zone = call.college.timeZone;
   const { startedAt } = await loadBoard(call, rollCallId);
   const rows = await selectEntries(call.db, { rollCallId, q: '', position: -1, limit: null });
-  return csvAnswer(`roll-call-${dayIn(zone, startedAt)}.csv`, [
-    ['Name', 'Room', 'Answer', 'Note', 'Answered at', 'Answered for them', 'Gets pushes'],
-    ...rows.map(row => [
-      row.name,
-      row.room,
-      answerNames[row.answer ?? 'unanswered'],
-      row.note,
-      row.answeredAt && formatIn(zone, row.answeredAt, 'yyyy-MM-dd HH:mm'),
-      row.markedBy,
-      row.hasDevice ? 'Yes' : 'No',
-    ]),
-  ]);
+  return csvAnswer(call, `roll-call-${dayIn(call.college.timeZone, startedAt)}.csv`, rows, {
+    Name: row => row.name,
+    Room: row => row.room,
+    Answer: row => answerNames[row.answer ?? 'unanswered'],
+    Note: row => row.note,
+    'Answered at': row => row.answeredAt,
+    'Answered for them': row => row.markedBy,
+    'Gets pushes': row => row.hasDevice,
+  });
 }

@@ -4,7 +4,6 @@ import { systemRoutes } from '@domain/contract/system';
 import type { Feature } from '@server/platform/feature';
 import { implement } from '@server/platform/http/handlers';
 import { clearOldKeys } from '@server/platform/http/idempotency';
-import { Refusal } from '@server/platform/http/refusal';
 import { loadManageCounts } from './manage-counts';
 import { describeApi } from './openapi';
 
@@ -13,9 +12,7 @@ let apiDescription: ReturnType<typeof describeApi> | undefined;
 export const systemFeature: Feature = {
   routes: implement(systemRoutes, {
     'GET /health': async ({ db }) => {
-      await db.execute('select 1').catch(() => {
-        throw new Refusal(503, 'unavailable', 'The database is not answering');
-      });
+      await db.execute('select 1');
       return { status: 'ok' as const };
     },
     'GET /college': async ({ college }) => ({ name: college.name, timeZone: college.timeZone }),

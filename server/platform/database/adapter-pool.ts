@@ -5,22 +5,27 @@ import type { Pool } from 'pg';
 
 export function poolForAdapter(pool: Pool, onListeningAgain: () => void) {
   let giveBack: (() => void) | undefined;
+  let attempts = 0;
   let closed = false;
 
   async function connect() {
+    const isRetry = attempts++ > 0;
     const client = await pool.connect();
     const { release } = client;
-    let held = true;
-    if (giveBack) onListeningAgain();
-    giveBack = client.release = () => {
-      if (held) release(true);
-      held = false;
+    // The adapter asks twice after a connection drops during its LISTEN.
+    if (closed || giveBack) {
+      release();
+      // A rejection would make the adapter try again.
+      return new Promise<never>(() => {});
+    }
+    const releaseOnce = () => {
+      if (giveBack !== releaseOnce) return;
+      giveBack = undefined;
+      release(true);
     };
-    client.once('end', giveBack);
-    if (!closed) return client;
-    giveBack();
-    // A rejection would make the adapter try again.
-    return new Promise<never>(() => {});
+    giveBack = client.release = releaseOnce;
+    if (isRetry) onListeningAgain();
+    return client.once('end', releaseOnce);
   }
 
   function close() {

@@ -1,6 +1,7 @@
 // The connection pool, transactions and migrations.
 
 import { userInfo } from 'node:os';
+import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
@@ -22,7 +23,7 @@ export function openDatabase(url: string, log: Log) {
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     // Compiling costs far more than any of these short queries takes to run.
-    options: '-c TimeZone=UTC -c jit=off',
+    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
   });
   // Without listeners on the pool and on each client, a dropped connection ends the process.
   const noteLoss = (err: Error) => log.warn({ err }, 'Lost a database connection');
@@ -33,7 +34,10 @@ export function openDatabase(url: string, log: Log) {
   const wrapped = new WeakMap<pg.PoolClient, Db>();
 
   async function onOneConnection<Result>(work: (db: Db) => Promise<Result>, discard = false) {
-    const client = await pool.connect();
+    const client = await pool.connect().catch(cause => {
+      // As it would fail for a query outside a transaction.
+      throw new DrizzleQueryError('connect', [], cause);
+    });
     const db = wrapped.get(client) ?? wrap(client);
     wrapped.set(client, db);
     try {

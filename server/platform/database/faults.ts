@@ -13,6 +13,16 @@ function databaseError(error: unknown) {
 
 export const isDeadlock = (error: unknown) => databaseError(error)?.code === '40P01';
 
+// PostgreSQL's codes for a lost or refused connection, a lack of resources, and a shutdown.
+const outageCodes = /^(08|28|3D|53|55000|57)/;
+
+/** Whether the database could not be reached, as against refusing a statement. */
+export function isOutage(error: unknown) {
+  if (!(error instanceof DrizzleQueryError) || error.cause instanceof TypeError) return false;
+  const refused = databaseError(error);
+  return !refused || outageCodes.test(refused.code ?? '');
+}
+
 /** For `.catch`: turns the breach of one named constraint into a refusal. */
 export const onBreach = (constraint: string, refusal: () => Error) => (error: unknown) => {
   throw databaseError(error)?.constraint === constraint ? refusal() : error;

@@ -3,9 +3,9 @@
 import { sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 
-/** As `toISOString` writes it. Connections are in UTC. */
+/** As `toISOString` writes it. */
 export const isoText = (instant: SQLWrapper) =>
-  sql<string>`to_char(${instant}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+  sql<string>`to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 /** JSON has no dates, so give each instant through `isoText`. */
 export function jsonOf<Fields extends Record<string, Column | SQL>>(fields: Fields) {

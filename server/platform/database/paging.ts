@@ -56,3 +56,14 @@ export const oldestFirst = {
 };
 
 export const byPosition = keyset(z.object({ position: z.int32() }), { position: -1 });
+
+const rankedKey = z.object({ rank: z.int32(), name: z.string().regex(/^[^\0]*$/), id });
+
+/** The lowest rank first, and by name within a rank. */
+export const bestFirst = {
+  ...keyset(rankedKey, { rank: 0, name: '', id: lowestId }),
+  afterName: (name: SQLWrapper, rowId: SQLWrapper) =>
+    sql`(${name}, ${rowId}) > (${arg('name')}, ${arg('id')})`,
+  after: (rank: SQLWrapper, name: SQLWrapper, rowId: SQLWrapper) =>
+    sql`(${rank}, ${name}, ${rowId}) > (${arg('rank')}, ${arg('name')}, ${arg('id')})`,
+};

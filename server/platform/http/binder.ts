@@ -2,6 +2,7 @@
 
 import type { ErrorRequestHandler, Express, Request, Response } from 'express';
 import { apiBase, splitRouteKey } from '@domain/rules/addresses';
+import { isOutage } from '../database/faults';
 import type { Log } from '../log';
 import { transact, type Runtime } from '../runtime';
 import type { Actor, Tx } from '../scope';
@@ -9,8 +10,10 @@ import type { Gate } from './gate';
 import type { RawAnswer, Route } from './handlers';
 import { writeOnce } from './idempotency';
 import { readBody, readParams, validate } from './input';
-import { notFound, Refusal } from './refusal';
+import { notFound, Refusal, unavailable } from './refusal';
 import { discardUpload, receiveUpload } from './upload';
+
+const SLOW_BODY_MS = 1000;
 
 function writerFor(runtime: Runtime, member: Actor, request: Request) {
   return (command: (tx: Tx) => Promise<string | void>) => {
@@ -27,6 +30,7 @@ function serve(runtime: Runtime, gate: Gate, { key, spec, handle }: Route) {
     response.locals.route = key;
     response.setHeader('Cache-Control', 'no-store');
     const member = await gate(spec.access, request, response);
+    const admittedAt = performance.now();
     const call = {
       params: readParams(request),
       query: spec.query && validate(spec.query, request.query),
@@ -40,6 +44,8 @@ function serve(runtime: Runtime, gate: Gate, { key, spec, handle }: Route) {
       write: member && writerFor(runtime, member, request),
     };
     try {
+      // The session may have ended while the body was arriving.
+      if (performance.now() - admittedAt > SLOW_BODY_MS) await gate(spec.access, request, response);
       const answer = await handle(call);
       if (spec.response) response.status(spec.status ?? 200).json(answer);
       else if (spec.produces || spec.status === 302) await (answer as RawAnswer)(response);
@@ -68,6 +74,7 @@ export function answerErrors(log: Log): ErrorRequestHandler {
     // Express throws this for a path with broken percent-encoding.
     if (err instanceof URIError) return notFound();
     log.error({ err, route }, 'A request failed');
+    if (isOutage(err)) return unavailable();
     return new Refusal(500, 'server_error', 'Something went wrong on our side. Try again.');
   }
 

@@ -4,7 +4,7 @@ import type { Request, Response } from 'express';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import { hasAccess, type Access } from '@domain/rules/roles';
 import type { Authenticate } from '../realtime';
-import { forbidden, Refusal, signedOut } from './refusal';
+import { forbidden, signedOut, tooMany } from './refusal';
 
 // Before sign-in there is only the address to count by, and a whole college shares one.
 const ADDRESS_ALLOWANCE = 10;
@@ -16,7 +16,7 @@ function rateLimit(points: number) {
   return (key: string, response: Response) =>
     limiter.consume(key).catch(({ msBeforeNext }: RateLimiterRes) => {
       response.setHeader('Retry-After', Math.ceil(msBeforeNext / 1000));
-      throw new Refusal(429, 'too_many', "That's a lot at once. Wait a minute and try again.");
+      throw tooMany("That's a lot at once. Wait a minute and try again.");
     });
 }
 

@@ -10,7 +10,7 @@ import type { Upload } from './upload';
 /** An answer that isn't JSON. */
 export type RawAnswer = (response: Response) => void | Promise<void>;
 
-interface MemberCall extends Call {
+export interface MemberCall extends Call {
   /**
    * Runs a command in a transaction. A command gives its record's id or nothing, so that a POST
    * that repeats an Idempotency-Key can skip it and still answer with the same record.

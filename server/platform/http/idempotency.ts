@@ -8,7 +8,7 @@ import type { Job } from '../jobs';
 import { transact, type Runtime } from '../runtime';
 import type { Actor, Tx } from '../scope';
 import { idempotencyKeys as keys } from '../tables';
-import { conflict, invalid, Refusal } from './refusal';
+import { invalid, keyReused, Refusal } from './refusal';
 
 const LONGEST_KEY = 255;
 const KEPT_FOR = 7 * DAY;
@@ -47,7 +47,7 @@ export async function writeOnce(
     return await transact(runtime, member, async tx => {
       const recordId = await command(tx);
       const saved = await saveKey(tx.db, { userId, key, path, recordId, now: tx.now });
-      if (!saved.rowCount) throw conflict('key_reused', 'That key was used for another request');
+      if (!saved.rowCount) throw keyReused();
       return recordId;
     });
   } catch (error) {

@@ -24,6 +24,8 @@ export const notFound = (thing = 'page') =>
 export const conflict = (code: string, message: string, details?: object) =>
   new Refusal(409, code, message, details);
 
+export const keyReused = () => conflict('key_reused', 'That key was used for another request');
+
 /** A value that another record already has. */
 export const taken = (field: string, message: string) =>
   conflict('taken', message, { fields: { [field]: message } });
@@ -31,6 +33,11 @@ export const taken = (field: string, message: string) =>
 export const tooLarge = (message: string) => new Refusal(413, 'too_large', message);
 
 export const wrongType = (message: string) => new Refusal(415, 'wrong_type', message);
+
+export const tooMany = (message: string) => new Refusal(429, 'too_many', message);
+
+export const unavailable = () =>
+  new Refusal(503, 'unavailable', "The database isn't answering. Try again in a moment.");
 
 export const invalidFields = (fields: Record<string, string>) =>
   new Refusal(422, 'invalid', Object.values(fields)[0] ?? 'Check what you entered', { fields });

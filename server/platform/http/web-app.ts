@@ -1,6 +1,6 @@
 // Serves the exported web app, with its security headers and caching.
 
-import express from 'express';
+import express, { type ErrorRequestHandler } from 'express';
 import serveCompressed from 'express-static-gzip';
 import helmet from 'helmet';
 
@@ -10,6 +10,10 @@ const mapbox = [
   'https://events.mapbox.com',
 ];
 const hashedName = /[.-][0-9a-f]{32}[.@]/;
+
+/** Such as for a range that lies outside the file. */
+const answerClientErrors: ErrorRequestHandler = (error, _request, response, next) =>
+  error.status < 500 ? void response.status(error.status).end() : next(error);
 
 export function webApp(folder: string) {
   const headers = helmet({
@@ -57,5 +61,6 @@ export function webApp(folder: string) {
       // Any path without a file extension is one of the app's routes.
       request.url = '/index.html';
       files(request, response, next);
-    });
+    })
+    .use(answerClientErrors);
 }

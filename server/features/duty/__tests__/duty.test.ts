@@ -33,7 +33,7 @@ test('weekly shifts keep their wall-clock times, and members get the coming week
 test('a bad shift gets its reason beside the field', async ({ college, staff, resident }) => {
   college.setTime('2027-09-20T00:00:00Z');
   const cases = [
-    [{ endsAt: overnight.startsAt }, 'endsAt', 'after it starts'],
+    [{ endsAt: overnight.startsAt }, 'endsAt', 'after the start'],
     [{ startsAt: '2027-09-01T00:00:00Z', endsAt: '2027-09-02T00:00:00Z' }, 'endsAt', 'passed'],
     [{ userId: resident.id }, 'userId', 'staff member'],
     [{ phone: 'ask at the desk' }, 'phone', 'in digits'],
@@ -41,7 +41,7 @@ test('a bad shift gets its reason beside the field', async ({ college, staff, re
     [{ repeatUntil: '2029-01-01' }, 'repeatUntil', 'at most a year'],
     [
       { endsAt: '2027-09-26T02:30:00+10:00', repeatUntil: '2027-10-09' },
-      'repeatUntil',
+      'startsAt',
       'Daylight saving',
     ],
   ];

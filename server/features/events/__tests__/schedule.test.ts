@@ -54,13 +54,13 @@ test('bad input gets its reason beside the field', async ({ college, staff, resi
     [{ endsAt: '2027-09-28T18:00:00+10:00' }, { endsAt: 'The end must be after the start' }],
     [{ capacity: 0 }, { capacity: 'Allow at least 1 seat' }],
     [{ placeId: staff.id }, { placeId: "That place isn't on the map" }],
-    [{ repeat: { until: '2027-09-27' } }, { repeat: 'Choose a date after the first session' }],
+    [{ repeat: { until: '2027-09-27' } }, { repeat: 'Choose a date after the first one' }],
     [{ repeat: { until: '2029-01-01' } }, { repeat: 'Repeat for at most a year' }],
     [
       { repeat: { until: '2027-10-26', skip: ['2027-10-11'] } },
       { repeat: 'There is no session on 11 October to skip' },
     ],
-    [skipped, { startsAt: 'Daylight saving skips the start or end of the session on 3 October' }],
+    [skipped, { startsAt: 'Daylight saving skips the start or end on 3 October' }],
   ]) {
     expect((await refusal(addTutorials(college, staff, fields))).fields).toEqual(problem);
   }

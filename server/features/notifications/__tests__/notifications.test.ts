@@ -133,3 +133,24 @@ test('admins are told when pushes are not set up, or fail for a platform, until 
   await college.pushes();
   expect((await health()).outages).toEqual([]);
 });
+
+test('a change of role clears the inbox of what the new role may not see', async ({
+  college,
+  resident,
+  counsellor,
+  admin,
+}) => {
+  const { id: slotId } = await counsellor.call('POST /slots', {
+    body: { startsAt: '2060-03-01T00:00:00Z', durationMin: 50 },
+  });
+  await resident.call('POST /appointments', { body: { slotId } });
+  const params = await counsellor.call('POST /roll-calls', { body: { message: 'Drill' } });
+  await resident.call('PUT /roll-calls/:id/answer', { params, body: { answer: 'need_help' } });
+  async function titlesAs(role) {
+    await admin.call('PATCH /users/:id', { params: counsellor, body: { role } });
+    return (await inboxOf(await college.signIn(counsellor.email))).map(({ title }) => title);
+  }
+  expect(await titlesAs('counsellor')).toEqual(['Mia Thompson needs help', 'New appointment']);
+  expect(await titlesAs('staff')).toEqual(['Mia Thompson needs help']);
+  expect(await titlesAs('resident')).toEqual([]);
+});

@@ -1,12 +1,14 @@
 // Previews a roster, or applies all of it.
 
+import { randomUUID } from 'node:crypto';
 import { isNull, sql } from 'drizzle-orm';
 import type { RosterReport } from '@domain/contract/people';
 import { isStaff, roleNames } from '@domain/rules/roles';
 import { counted } from '@domain/rules/text';
 import { onBreach } from '@server/platform/database/faults';
 import type { Feature } from '@server/platform/feature';
-import { conflict, Refusal } from '@server/platform/http/refusal';
+import type { MemberCall } from '@server/platform/http/handlers';
+import { conflict, keyReused, Refusal } from '@server/platform/http/refusal';
 import type { Scope, Tx } from '@server/platform/scope';
 import { users } from '../../accounts/tables';
 import { audit } from '../../audit/record';
@@ -45,7 +47,7 @@ async function save({ db }: Tx, { added, changed }: RosterReport) {
 export const previewRoster = async (scope: Scope, rows: RosterRow[]) =>
   compareRoster(rows, await selectEnrolled(scope), scope.college);
 
-export async function applyRoster(tx: Tx, features: Feature[], rows: RosterRow[]) {
+async function applyRoster(tx: Tx, features: Feature[], rows: RosterRow[]) {
   await lockRoster(tx);
   const report = compareRoster(rows, await selectEnrolled(tx).for('no key update'), tx.college);
   const { added, changed, inactive, problems } = report;
@@ -67,4 +69,21 @@ export async function applyRoster(tx: Tx, features: Feature[], rows: RosterRow[]
   await audit(tx, 'roster.imported', null, `Imported a roster: ${outcome}`);
   tx.emit('staff', 'people:updated');
   return report;
+}
+
+export async function importRoster(call: MemberCall, features: Feature[], rows: RosterRow[]) {
+  // An import leaves no record to load, so each attempt stands in with an id of its own.
+  const reports = new Map<string, RosterReport>();
+  const committed = await call.write(async tx => {
+    const attempt = randomUUID();
+    reports.set(attempt, await applyRoster(tx, features, rows));
+    return attempt;
+  });
+  const report = reports.get(committed);
+  if (report) return report;
+
+  // A repeated Idempotency-Key saved nothing, which is right only if nothing is left to save.
+  const left = await previewRoster(call, rows);
+  if (left.added.length || left.changed.length || left.problems.length) throw keyReused();
+  return left;
 }
