@@ -8,7 +8,7 @@ import { apiBase, fillPath, splitRouteKey } from '@domain/rules/addresses';
 
 export type ApiClient = ReturnType<typeof apiClient>;
 
-interface Extras {
+export interface Extras {
   headers?: Record<string, string>;
   file?: { bytes: Uint8Array | string; name: string };
 }

@@ -1,20 +1,34 @@
 // A real OpenID Connect provider that stands in for the college's. It vouches for any address.
 
-import { generateKeyPairSync } from 'node:crypto';
+import { generateKeyPairSync, sign, type KeyObject } from 'node:crypto';
 import express from 'express';
 import Provider from 'oidc-provider';
 import { apiBase } from '@domain/rules/addresses';
 import { listenOnLoopback } from './loopback';
 
-const signingKey = generateKeyPairSync('rsa', { modulusLength: 2048 }).privateKey.export({
-  format: 'jwk',
-});
+const signingKey = generateKeyPairSync('rsa', { modulusLength: 2048 }).privateKey;
 const LIFETIME_SECONDS = 600;
 
 const loginPage = `<!doctype html><html lang="en"><title>College login</title>
   <meta name="viewport" content="width=device-width"><link rel="icon" href="data:,">
   <form method="post"><label>Address <input name="email"></label>
   <button>Log in</button> <button name="cancel" value="yes">Cancel</button></form>`;
+
+interface Forgery {
+  header?: object;
+  claims?: object;
+  key?: KeyObject;
+}
+
+function forged(idToken: string, { header, claims, key = signingKey }: Forgery) {
+  const signed = idToken
+    .split('.', 2)
+    .map(part => JSON.parse(Buffer.from(part, 'base64url').toString()))
+    .map((part, index) => JSON.stringify({ ...part, ...(index ? claims : header) }))
+    .map(part => Buffer.from(part).toString('base64url'))
+    .join('.');
+  return `${signed}.${sign('sha256', Buffer.from(signed), key).toString('base64url')}`;
+}
 
 export async function startLoginProvider(publicUrl: string) {
   const { server, origin: issuer, stop } = await listenOnLoopback();
@@ -31,7 +45,7 @@ export async function startLoginProvider(publicUrl: string) {
         redirect_uris: [`${publicUrl}${apiBase}/auth/callback`],
       },
     ],
-    jwks: { keys: [signingKey] },
+    jwks: { keys: [signingKey.export({ format: 'jwk' })] },
     cookies: { keys: ['stand-in-cookie-key'] },
     features: { devInteractions: { enabled: false } },
     ttl: Object.fromEntries(
@@ -47,6 +61,15 @@ export async function startLoginProvider(publicUrl: string) {
       claims: () => ({ sub, ...(claims.get(sub) ?? { email: sub, email_verified: true }) }),
     }),
   });
+
+  let forgery: Forgery | undefined;
+  provider.use(async (context, next) => {
+    await next();
+    const tokens = context.body as { id_token?: string } | undefined;
+    if (forgery && tokens?.id_token) tokens.id_token = forged(tokens.id_token, forgery);
+  });
+  /** Alters every later ID token. */
+  const forge = (changes: Forgery) => void (forgery = changes);
 
   const app = express()
     .get('/interaction/:uid', (_request, response) => void response.send(loginPage))
@@ -64,5 +87,5 @@ export async function startLoginProvider(publicUrl: string) {
     .use(provider.callback());
   server.on('request', app);
 
-  return { settings, claims, stop };
+  return { settings, claims, forge, stop };
 }

@@ -1,8 +1,9 @@
 // Runs the built production server as a process of its own, for the browser tests and benchmarks.
 
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
+import { promisify } from 'node:util';
 import type { ProviderSettings } from '@server/features/sign-in/provider';
 import { devCollege } from '../college';
 
@@ -18,6 +19,10 @@ export const productionEnv = (databaseUrl: string, login: ProviderSettings) => (
   OIDC_CLIENT_ID: login.clientId,
   OIDC_CLIENT_SECRET: login.clientSecret,
 });
+
+/** Runs Node to its end, with no settings but these. */
+export const runCommand = (args: string[], env = {}) =>
+  promisify(execFile)(process.execPath, args, { env: env as NodeJS.ProcessEnv });
 
 /** Resolves once the script prints a line of JSON with its `port`. */
 export async function startProcess(env: Record<string, string>, script = 'dist/server/main.js') {
@@ -37,7 +42,8 @@ export async function startProcess(env: Record<string, string>, script = 'dist/s
 
   async function stop(signal: NodeJS.Signals = 'SIGTERM') {
     child.kill(signal);
-    await exited;
+    const [exitCode] = await exited;
+    return exitCode as number | null;
   }
   return { origin: `http://127.0.0.1:${port}`, pid: child.pid, logLines, stop };
 }

@@ -19,17 +19,17 @@ export async function withCollegeLogin(college) {
   const port = await freePort();
   const provider = await startLoginProvider(`http://127.0.0.1:${port}`);
   onTestFinished(provider.stop);
-  const api = apiClient(
-    (await college.addServer({ port, signIn: collegeSignIn(provider.settings) })).origin
-  );
+  const server = await college.addServer({ port, signIn: collegeSignIn(provider.settings) });
+  const api = apiClient(server.origin);
 
-  /** What the app's return address is given. */
-  async function logIn(form) {
+  /** What the app's return address is given. `onAnswer` may alter the provider's answer. */
+  async function logIn(form, onAnswer?) {
     const cookies = new Map();
     let url = new URL(
       (await api.raw('GET /auth/authorize', { query: appRequest })).headers.get('location')
     );
-    while (url.protocol === 'http:') {
+    while (url.protocol === 'http:' && url.pathname !== '/sign-in') {
+      if (url.pathname.endsWith('/auth/callback')) onAnswer?.(url);
       const posted = url.pathname.startsWith('/interaction') && {
         method: 'POST',
         body: new URLSearchParams(form),
@@ -53,5 +53,5 @@ export async function withCollegeLogin(college) {
     if (claims) provider.claims.set(email, claims);
     return redeem((await logIn({ email })).code);
   }
-  return { api, provider, logIn, redeem, signIn };
+  return { server, api, provider, logIn, redeem, signIn };
 }
