@@ -4,7 +4,7 @@ import express from 'express';
 import { listenOnLoopback } from './loopback';
 
 export async function startPushRelay() {
-  const received: { tokens: string[]; title?: string }[] = [];
+  const received: { tokens: string[]; title?: string; message?: string }[] = [];
   /** The error to report for a token. */
   const tokenErrors = new Map<string, string>();
   const behaviour = { mode: 'working' as 'working' | 'failing' | 'hanging', faulted: 0 };

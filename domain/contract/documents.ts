@@ -3,7 +3,7 @@
 import { z } from 'zod';
 import { documentSections } from '../rules/documents';
 import { limits } from '../rules/limits';
-import { id, instant, optionalText, page, pageQuery, richText, text } from './fields';
+import { id, instant, optionalText, page, pageQuery, text } from './fields';
 import type { RouteTable } from './route';
 
 const section = z.enum(documentSections, 'Choose a section');
@@ -32,7 +32,7 @@ const documentInput = z.object({
   section,
   title: text(limits.title, 'Give it a title'),
   fileId: id.nullish(),
-  body: richText().nullish(),
+  body: optionalText(limits.richText).nullish(),
 });
 export type DocumentInput = z.infer<typeof documentInput>;
 

@@ -2,7 +2,6 @@
 
 import { z } from 'zod';
 import { limits } from '../rules/limits';
-import { readMarkdown, tooIntricate } from '../rules/markdown';
 
 export const id = z.guid('Choose one from the list').toLowerCase();
 
@@ -29,13 +28,6 @@ export const optionalText = (max: number, whenMissing = 'Enter some text') =>
 
 export const text = (max: number, whenEmpty: string) =>
   optionalText(max, whenEmpty).min(1, whenEmpty);
-
-/** Markdown that may be empty. */
-export const richText = (whenMissing?: string) =>
-  optionalText(limits.richText, whenMissing).refine(readMarkdown, {
-    error: tooIntricate,
-    when: ({ issues }) => !issues.length,
-  });
 
 export const flag = z.boolean('Choose on or off');
 

@@ -2,7 +2,7 @@
 
 import { z } from 'zod';
 import { limits } from '../rules/limits';
-import { flag, id, instant, page, pageQuery, person, richText, text } from './fields';
+import { flag, id, instant, page, pageQuery, person, text } from './fields';
 import type { RouteTable } from './route';
 
 const status = z.enum(['draft', 'published'], 'Choose draft or published');
@@ -32,7 +32,7 @@ export type NewsItem = z.infer<typeof newsItem>;
 
 const newsInput = z.object({
   title: text(limits.title, 'Give it a title'),
-  body: richText('Write something').min(1, 'Write something'),
+  body: text(limits.richText, 'Write something'),
   status,
   imageIds: z
     .array(id)

@@ -18,7 +18,14 @@ test('Markdown that would overflow or stall its reader is refused, and a long ha
   const page = { ...news, section: 'handbook' };
   const wideTable = `${'|a'.repeat(10_000)}\n${'|-'.repeat(10_000)}\n${'b\n'.repeat(25_000)}`;
   const deepEmphasis = `${'*a '.repeat(500)}b${' a*'.repeat(500)}`;
-  for (const body of ['>'.repeat(5000), `${'- '.repeat(49_000)}a`, wideTable, deepEmphasis]) {
+  for (const body of [
+    '>'.repeat(5000),
+    `${'- '.repeat(49_000)}a`,
+    wideTable,
+    deepEmphasis,
+    '=\n'.repeat(2001),
+    '~http://'.repeat(12_000),
+  ]) {
     for (const key of ['POST /news', 'POST /documents']) {
       expect((await refusal(staff.call(key, { body: { ...page, body } }))).fields).toEqual({
         body: tooIntricate,

@@ -1,8 +1,12 @@
 // The words of a Markdown text, for excerpts and search.
 
+import { runInNewContext } from 'node:vm';
 import { decode } from 'html-entities';
 import type { MarkedToken, Token } from 'marked';
-import { markdownTokens } from '@domain/rules/markdown';
+import { readMarkdown, tooIntricate } from '@domain/rules/markdown';
+import { invalid } from './http/refusal';
+
+const LONGEST_READ_MS = 2000;
 
 const inlineTypes = new Set(['text', 'strong', 'em', 'del', 'link', 'codespan', 'escape']);
 
@@ -22,5 +26,23 @@ const join = (tokens: Token[]) =>
     .map(token => (inlineTypes.has(token.type) ? wordsOf(token) : ` ${wordsOf(token)} `))
     .join('');
 
-export const plainTextOf = (markdown: string) =>
-  join(markdownTokens(markdown)).replace(/\s+/g, ' ').trim();
+/** The reader's own limits can't interrupt a regular expression that backtracks. */
+function readInTime(markdown: string): Token[] | null {
+  try {
+    return runInNewContext(
+      'read()',
+      { read: () => readMarkdown(markdown) },
+      { timeout: LONGEST_READ_MS }
+    );
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'ERR_SCRIPT_EXECUTION_TIMEOUT') return null;
+    throw error;
+  }
+}
+
+/** Refuses a body that would stall the server or a phone. */
+export function plainTextOf(body: string) {
+  const tokens = readInTime(body);
+  if (!tokens) throw invalid('body', tooIntricate);
+  return join(tokens).replace(/\s+/g, ' ').trim();
+}

@@ -13,9 +13,6 @@ import { news } from './tables';
 
 type Item = typeof news.$inferSelect;
 
-// Enough Markdown for any excerpt, however many links it starts with.
-const EXCERPT_SOURCE = 2000;
-
 const verbs = {
   draft: { draft: 'Drafted', published: 'Published' },
   published: { draft: 'Withdrew', published: 'Edited' },
@@ -39,7 +36,7 @@ const announce = (tx: Tx, { id, title, excerpt, isSafety }: Item) =>
 
 async function applyChange(tx: Tx, before: Item, change: Partial<NewsInput>) {
   const { id } = before;
-  const { status = before.status, body = before.body, imageIds: fileIds } = change;
+  const { status = before.status, body, imageIds: fileIds } = change;
   const marks = withMarks(before, change);
   const problem = markProblem(marks);
   if (problem) throw invalid(problem.field, problem.message);
@@ -52,7 +49,7 @@ async function applyChange(tx: Tx, before: Item, change: Partial<NewsInput>) {
       .set({
         ...change,
         ...marks,
-        excerpt: excerptOf(plainTextOf(body.slice(0, EXCERPT_SOURCE))),
+        excerpt: body && excerptOf(plainTextOf(body)),
         publishedAt: published ? (before.publishedAt ?? tx.now) : null,
         announced: published && (before.announced || marks.isAnnouncement),
         updatedAt: tx.now,
