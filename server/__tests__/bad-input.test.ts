@@ -40,7 +40,9 @@ function* variationsOf(key, input, ids) {
   }
   if (upload) yield* sample(oddFiles(input.file)).map(file => ({ ...input, file }));
   if (body) {
-    for (const [name, rule] of Object.entries(body.shape)) {
+    for (const [name, rule] of Object.entries(
+      body.shape ?? { [Object.keys(input.body)[0]]: body.valueType }
+    )) {
       yield* [...sample(oddValues(rule, ids)), ...longestFor(rule)].map(varied('body', name));
     }
   }
