@@ -2,9 +2,10 @@
 // that reading never fetches from another host.
 
 import { decode } from 'html-entities';
-import { lexer, type MarkedToken, type Token, type Tokens } from 'marked';
+import type { MarkedToken, Token, Tokens } from 'marked';
 import { Fragment, useMemo, type ReactNode } from 'react';
 import { Text as Span, View } from 'react-native';
+import { markdownTokens } from '@domain/rules/markdown';
 import { fonts, radius, space, themedStyles } from '@/theme';
 import { Hairline } from './Card';
 import { Column, Inline } from './Layout';
@@ -138,8 +139,7 @@ function Blocks({ tokens }: { tokens: Token[] }) {
 }
 
 export default function RichText({ markdown }: { markdown: string }) {
-  // People expect a new line where they pressed Enter.
-  const tokens = useMemo(() => lexer(markdown, { gfm: true, breaks: true }), [markdown]);
+  const tokens = useMemo(() => markdownTokens(markdown), [markdown]);
   return (
     <Column>
       <Blocks tokens={tokens} />
