@@ -11,7 +11,8 @@ const lacksCompiler = process.platform === 'linux' && process.arch !== 'x64';
 runProgram(async () => {
   if (existsSync('.env')) process.loadEnvFile();
   const apiUrl = process.env.API_URL ?? '';
-  const flags = lacksCompiler ? ['--no-bytecode'] : [];
+  // As in a store build, the debugging tables go into a source map rather than the bytecode.
+  const flags = [lacksCompiler ? '--no-bytecode' : '--source-maps'];
   exportApp('dist/phones', { platforms: ['ios', 'android'], apiUrl, flags });
   assertNoStandIns('dist/phones');
   if (!apiUrl)

@@ -5,6 +5,7 @@ import { App } from 'expo-router/build/qualified-entry';
 import { renderRootComponent } from 'expo-router/build/renderRootComponent';
 import { CollegeSignIn } from '@/components/entry/CollegeSignIn';
 import { PartsContext, type AppParts } from '@/lib/parts';
+import { loadScreensAhead } from '@/lib/screens-ahead';
 import { pushGateway } from '@/services/push.service';
 import { keepShellOffline } from '@/services/shell.service';
 import { connectSocket } from '@/services/socket.service';
@@ -12,6 +13,7 @@ import { connectSocket } from '@/services/socket.service';
 const parts: AppParts = { SignInControl: CollegeSignIn, pushGateway, connectLive: connectSocket };
 
 keepShellOffline();
+loadScreensAhead();
 
 renderRootComponent(() => (
   <PartsContext value={parts}>

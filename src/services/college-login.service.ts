@@ -1,6 +1,5 @@
 // Signs in at the college's login, by way of the server, with PKCE.
 
-import { AuthRequest, makeRedirectUri } from 'expo-auth-session';
 import { Platform } from 'react-native';
 import { apiBase } from '@domain/rules/addresses';
 import { phoneReturnAddress, signInPath } from '@domain/rules/sign-in';
@@ -39,6 +38,8 @@ export function finishCollegeLogin(answer: LoginAnswer) {
 export async function beginCollegeLogin() {
   // Fails here, in the app's own words, when the server is out of reach.
   await callRoute('GET /health', {});
+  // Loaded here, since a member who is signed in never needs it.
+  const { AuthRequest, makeRedirectUri } = await import('expo-auth-session');
   const request = new AuthRequest({
     clientId: 'verandah',
     redirectUri: makeRedirectUri({ native: phoneReturnAddress, path: signInPath }),

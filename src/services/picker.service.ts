@@ -1,18 +1,14 @@
 // Takes photos and documents from the camera, the photo library or the device's files.
 
 import { getDocumentAsync } from 'expo-document-picker';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
-import { Platform } from 'react-native';
 import { Problem } from '@/lib/failure';
 import { ask, sheetsSettled } from '@/store/feedback.store';
+import { asUploadable } from './photo.service';
 import { checkSize, type LocalFile } from './upload.service';
 
 export type PhotoSource = 'camera' | 'library';
-
-// More than the server keeps. At full size, a 48-megapixel photo can pass the limit on a file.
-const LONGEST_EDGE = 4096;
 
 async function explainDenial(source: PhotoSource) {
   const thing = source === 'camera' ? 'camera' : 'photos';
@@ -24,22 +20,6 @@ async function explainDenial(source: PhotoSource) {
   });
   if (accepted) await openSettings();
   return [];
-}
-
-async function asUploadable(asset: ImagePicker.ImagePickerAsset): Promise<LocalFile> {
-  if (Platform.OS === 'web') {
-    const { uri, fileName, mimeType = 'image/jpeg', fileSize } = asset;
-    return checkSize({ uri, name: fileName ?? 'photo', mediaType: mimeType, size: fileSize });
-  }
-  const editing = ImageManipulator.manipulate(asset.uri);
-  const longer = asset.width > asset.height ? 'width' : 'height';
-  if (asset[longer] > LONGEST_EDGE) editing.resize({ [longer]: LONGEST_EDGE });
-  const image = await editing.renderAsync();
-  // Phones hand over HEIC, which the server can't read.
-  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
-  editing.release();
-  image.release();
-  return { uri, name: 'photo.jpg', mediaType: 'image/jpeg' };
 }
 
 /** One at a time, since each is held in memory uncompressed. */

@@ -1,21 +1,17 @@
 // Plain text as someone typed it, with its web and e-mail addresses tappable.
 
-import { tokenize } from 'linkifyjs';
+import { lazy, Suspense } from 'react';
 import { Text } from './Text';
-import { TextLink } from './TextLink';
+
+// It brings the list of top-level domains, which the first screen doesn't need.
+const LinkedWords = lazy(() => import('./LinkedWords'));
 
 export function LinkedText({ text }: { text: string }) {
   return (
     <Text variant="reading" selectable>
-      {tokenize(text).map((token, index) =>
-        token.isLink ? (
-          <TextLink key={index} href={token.toHref('https')}>
-            {token.toString()}
-          </TextLink>
-        ) : (
-          token.toString()
-        )
-      )}
+      <Suspense fallback={text}>
+        <LinkedWords text={text} />
+      </Suspense>
     </Text>
   );
 }
