@@ -14,8 +14,12 @@ const screens = require.context('../app', true, /\.tsx$/, 'lazy');
 /** Reads only what the service worker has already stored, so it downloads nothing. */
 export function loadScreensAhead() {
   setTimeout(async () => {
-    if (!(await navigator.serviceWorker?.ready)) return;
+    const shell = await navigator.serviceWorker?.ready;
     // Members' screens come before Manage's. One that fails here is tried again when it is opened.
-    for (const path of screens.keys().sort().reverse()) await Promise.allSettled([screens(path)]);
+    for (const path of screens.keys().sort().reverse()) {
+      // A new release can't take over while the old worker is kept busy.
+      if (!shell || shell.installing || shell.waiting) return;
+      await Promise.allSettled([screens(path)]);
+    }
   }, FIRST_SCREEN_MS);
 }
