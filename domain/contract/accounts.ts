@@ -7,12 +7,16 @@ import { flag, id, person, text } from './fields';
 import type { RouteTable } from './route';
 import { college } from './system';
 
-export const me = person.extend({
+/** What both its member and admins see of an account. */
+export const account = person.extend({
   email: z.string(),
   role: z.enum(roles),
   room: z.string().nullable(),
   department: z.string().nullable(),
   directoryVisible: z.boolean(),
+});
+
+const me = account.extend({
   showEmail: z.boolean(),
   roomNoteDismissed: z.boolean(),
   notifyPrefs: z.record(z.enum(notifyCategories), z.boolean()),

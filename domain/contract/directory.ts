@@ -1,9 +1,8 @@
 // The directory of residents and staff.
 
 import { z } from 'zod';
-import { limits } from '../rules/limits';
 import { roles } from '../rules/roles';
-import { optionalText, page, pageQuery, person } from './fields';
+import { page, person, searchQuery } from './fields';
 import type { RouteTable } from './route';
 
 const profileCard = person.extend({
@@ -17,8 +16,7 @@ const profileCard = person.extend({
 });
 export type ProfileCard = z.infer<typeof profileCard>;
 
-const directoryQuery = pageQuery.extend({
-  q: optionalText(limits.search).default(''),
+const directoryQuery = searchQuery.extend({
   filter: z.enum(['all', 'residents', 'staff']).default('all'),
 });
 export type DirectoryQuery = z.infer<typeof directoryQuery>;

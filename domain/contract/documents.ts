@@ -3,7 +3,7 @@
 import { z } from 'zod';
 import { documentSections } from '../rules/documents';
 import { limits } from '../rules/limits';
-import { id, instant, optionalText, page, pageQuery, text } from './fields';
+import { id, instant, optionalText, page, searchQuery, text } from './fields';
 import type { RouteTable } from './route';
 
 const section = z.enum(documentSections, 'Choose a section');
@@ -36,8 +36,7 @@ const documentInput = z.object({
 });
 export type DocumentInput = z.infer<typeof documentInput>;
 
-const documentQuery = pageQuery.extend({
-  q: optionalText(limits.search).default(''),
+const documentQuery = searchQuery.extend({
   /** One section, or several with commas between. */
   section: z
     .string()

@@ -44,6 +44,9 @@ export const pageQuery = z.object({
 });
 export type PageQuery = z.output<typeof pageQuery>;
 
+export const searchQuery = pageQuery.extend({ q: optionalText(limits.search).default('') });
+export type SearchQuery = z.output<typeof searchQuery>;
+
 export const page = <Item extends z.ZodType>(item: Item) =>
   z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 

@@ -4,15 +4,11 @@ import { z } from 'zod';
 import { limits } from '../rules/limits';
 import { roles } from '../rules/roles';
 import { mostRosterRows } from '../rules/roster';
-import { flag, id, optionalText, page, pageQuery, person, text } from './fields';
+import { account } from './accounts';
+import { flag, id, optionalText, page, searchQuery, text } from './fields';
 import type { RouteTable } from './route';
 
-const user = person.extend({
-  email: z.string(),
-  role: z.enum(roles),
-  room: z.string().nullable(),
-  department: z.string().nullable(),
-  directoryVisible: z.boolean(),
+const user = account.extend({
   active: z.boolean(),
   retired: z.boolean(),
   hasSignedIn: z.boolean(),
@@ -34,8 +30,7 @@ export type Enrolment = z.infer<typeof enrolment>;
 const userChange = enrolment.extend({ active: flag, directoryVisible: flag }).partial();
 export type UserChange = z.infer<typeof userChange>;
 
-const userQuery = pageQuery.extend({
-  q: optionalText(limits.search).default(''),
+const userQuery = searchQuery.extend({
   filter: z.enum(['all', 'residents', 'staff', 'inactive']).default('all'),
 });
 export type UserQuery = z.infer<typeof userQuery>;

@@ -2,7 +2,7 @@
 
 import { z } from 'zod';
 import { limits } from '../rules/limits';
-import { id, optionalText, page, pageQuery, text } from './fields';
+import { id, optionalText, page, searchQuery, text } from './fields';
 import type { RouteTable } from './route';
 
 const place = z.object({
@@ -29,14 +29,11 @@ const placeInput = z.object({
 });
 export type PlaceInput = z.infer<typeof placeInput>;
 
-const placeQuery = pageQuery.extend({ q: optionalText(limits.search).default('') });
-export type PlaceQuery = z.output<typeof placeQuery>;
-
 export const placeRoutes = {
   'GET /places': {
     summary: 'Places by name. A search puts matches in the name first.',
     access: 'member',
-    query: placeQuery,
+    query: searchQuery,
     response: page(place),
   },
   'POST /places': {

@@ -1,13 +1,9 @@
 // What service requests, support cases and expenses share.
 
 import { z } from 'zod';
-import { limits } from '../rules/limits';
 import { queueTopics } from '../rules/queues';
-import { flag, optionalText, page, pageQuery, person } from './fields';
+import { flag, page, person, searchQuery } from './fields';
 import type { RouteTable } from './route';
-
-const searchQuery = pageQuery.extend({ q: optionalText(limits.search).default('') });
-export type SearchQuery = z.output<typeof searchQuery>;
 
 /** The first filter is the default. */
 export const queueQuery = <const Filters extends readonly [string, ...string[]]>(

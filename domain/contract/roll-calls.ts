@@ -3,7 +3,7 @@
 import { z } from 'zod';
 import { limits } from '../rules/limits';
 import { rollCallAnswers } from '../rules/roll-calls';
-import { id, instant, optionalText, page, pageQuery, person, text } from './fields';
+import { id, instant, optionalText, page, pageQuery, person, searchQuery, text } from './fields';
 import type { RouteTable } from './route';
 
 const answer = z.enum(rollCallAnswers, 'Choose an answer');
@@ -44,9 +44,6 @@ const myRollCall = rollCall
   .extend({ answer: answer.nullable(), note: z.string() });
 export type MyRollCall = z.infer<typeof myRollCall>;
 
-const entryQuery = pageQuery.extend({ q: optionalText(limits.search).default('') });
-export type EntryQuery = z.output<typeof entryQuery>;
-
 export const rollCallRoutes = {
   'GET /me/roll-call': {
     summary: 'The running roll call, if I am on its list, with my answer',
@@ -80,7 +77,7 @@ export const rollCallRoutes = {
   'GET /roll-calls/:id/entries': {
     summary: 'Those who need help, then the unanswered, then the rest, each by room',
     access: 'staff',
-    query: entryQuery,
+    query: searchQuery,
     response: page(entry),
   },
   'PUT /roll-calls/:id/entries/:userId': {

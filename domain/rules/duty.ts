@@ -1,6 +1,6 @@
 // Duty shifts and the numbers that members dial.
 
-import { type Instant } from './college-time';
+import type { Span } from './calendar';
 
 export const emergencyNumber = '000';
 
@@ -9,5 +9,5 @@ export const dialable = (phone: string) => phone.replace('(0)', '').replace(/[^\
 export const isPhoneNumber = (phone: string) =>
   /^\+?[\d\s().-]+$/.test(phone) && /^\+?\d{3,15}$/.test(dialable(phone));
 
-export const isOnAt = (shift: { startsAt: Instant; endsAt: Instant }, now: number) =>
+export const isOnAt = (shift: Span, now: number) =>
   +new Date(shift.startsAt) <= now && now < +new Date(shift.endsAt);

@@ -1,4 +1,4 @@
-// The trail of staff actions. Admins read it, so counselling and limited cases never go in.
+// The trail of staff actions. Admins read it, so counselling and cases never go in.
 
 import { arg, prepared } from '@server/platform/database/prepared';
 import type { SystemTx } from '@server/platform/scope';
@@ -23,3 +23,12 @@ export async function audit(
 ) {
   await insertEntry(db, { actorId: member?.id, action, recordId, summary, now });
 }
+
+/** For an action that its summary's verb names: 'place' and 'Added' make 'place.added'. */
+export const auditVerb = (
+  tx: SystemTx,
+  kind: string,
+  recordId: string,
+  verb: string,
+  object: string
+) => audit(tx, `${kind}.${verb.toLowerCase()}`, recordId, `${verb} ${object}`);

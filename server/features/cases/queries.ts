@@ -1,7 +1,6 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { CaseFilter, CaseMessage, CaseSummary, SupportCase } from '@domain/contract/cases';
-import type { PageQuery } from '@domain/contract/fields';
-import type { SearchQuery } from '@domain/contract/queues';
+import type { PageQuery, SearchQuery } from '@domain/contract/fields';
 import { caseAbilities, caseSideOf, readersPrompt } from '@domain/rules/cases';
 import type { Db } from '@server/platform/database/connection';
 import { newestFirst, pageLimit } from '@server/platform/database/paging';

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { DocumentInput } from '@domain/contract/documents';
 import { contentProblem, withContent } from '@domain/rules/documents';
@@ -5,7 +6,7 @@ import { arg, prepared } from '@server/platform/database/prepared';
 import { found, invalid } from '@server/platform/http/refusal';
 import { plainTextOf } from '@server/platform/markdown';
 import type { Tx } from '@server/platform/scope';
-import { audit } from '../audit/record';
+import { auditVerb } from '../audit/record';
 import { attachFiles, detachFiles } from '../files/attachments';
 import { documents } from './tables';
 
@@ -38,12 +39,12 @@ async function replaceContent(tx: Tx, id: string, before: Content, change: Parti
 }
 
 async function record(tx: Tx, verb: string, id: string, title: string) {
-  await audit(tx, `document.${verb.toLowerCase()}`, id, `${verb} the document “${title}”`);
+  await auditVerb(tx, 'document', id, verb, `the document “${title}”`);
   tx.emit('everyone', 'documents:updated', { documentId: id });
 }
 
 export async function createDocument(tx: Tx, input: DocumentInput) {
-  const id = crypto.randomUUID();
+  const id = randomUUID();
   const content = await replaceContent(tx, id, { fileId: null, body: null, version: 0 }, input);
   await tx.db.insert(documents).values({ ...input, ...content, id });
   await record(tx, 'Published', id, input.title);

@@ -2,17 +2,12 @@ import { eq } from 'drizzle-orm';
 import type { ContactInput } from '@domain/contract/duty';
 import { found } from '@server/platform/http/refusal';
 import type { Tx } from '@server/platform/scope';
-import { audit } from '../audit/record';
+import { auditVerb } from '../audit/record';
 import { emergencyContacts as contacts } from './tables';
 
 async function record(tx: Tx, verb: string, rows: (typeof contacts.$inferSelect)[]) {
   const { id, name, phone } = found(rows, 'contact');
-  await audit(
-    tx,
-    `contact.${verb.toLowerCase()}`,
-    id,
-    `${verb} the emergency contact ${name} (${phone})`
-  );
+  await auditVerb(tx, 'contact', id, verb, `the emergency contact ${name} (${phone})`);
   tx.emit('everyone', 'duty:updated');
   return id;
 }

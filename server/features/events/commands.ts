@@ -12,7 +12,7 @@ import { only } from '@server/platform/database/prepared';
 import { invalid } from '@server/platform/http/refusal';
 import type { Tx } from '@server/platform/scope';
 import { checkedSpan, repeatedAfter, weeklySpans } from '@server/platform/spans';
-import { audit } from '../audit/record';
+import { auditVerb } from '../audit/record';
 import { loadPlace } from '../places/queries';
 import { isHeld } from './queries';
 import { lockEvent, lockSeries, settleSeats, tell } from './seats';
@@ -24,7 +24,7 @@ const refuseUnknownPlace = onBreach('events_place_id_places_id_fk', () =>
 
 async function record(tx: Tx, verb: string, { id, title }: EventRow, sessions: number) {
   const extent = sessions > 1 ? ` (${counted(sessions, 'session')})` : '';
-  await audit(tx, `event.${verb.toLowerCase()}`, id, `${verb} “${title}”${extent}`);
+  await auditVerb(tx, 'event', id, verb, `“${title}”${extent}`);
   tx.emit('everyone', 'events:updated');
   return id;
 }

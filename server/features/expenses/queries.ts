@@ -1,8 +1,7 @@
 import { and, desc, eq, getTableColumns, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Expense, ExpenseFilter, ExpenseSummary } from '@domain/contract/expenses';
-import type { PageQuery } from '@domain/contract/fields';
-import type { SearchQuery } from '@domain/contract/queues';
+import type { PageQuery, SearchQuery } from '@domain/contract/fields';
 import { fileUrl } from '@domain/rules/addresses';
 import { expenseAbilities, expenseSideOf } from '@domain/rules/expenses';
 import type { Db } from '@server/platform/database/connection';

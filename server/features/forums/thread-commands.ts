@@ -6,7 +6,7 @@ import { arg, only, prepared } from '@server/platform/database/prepared';
 import { forbidden, found } from '@server/platform/http/refusal';
 import type { Tx } from '@server/platform/scope';
 import { viewerArgs } from '../accounts/policy';
-import { audit } from '../audit/record';
+import { auditVerb } from '../audit/record';
 import { loadForum } from './forum-queries';
 import { hintReaders } from './hints';
 import { visible } from './policy';
@@ -60,7 +60,7 @@ export async function changeThread(tx: Tx, threadId: string, { locked, muted }: 
     if (!threadAbilities(tx.member, thread).lock) throw forbidden('Only staff can lock a thread');
     await tx.db.update(threads).set({ locked }).where(eq(threads.id, threadId));
     const verb = locked ? 'Locked' : 'Unlocked';
-    await audit(tx, `thread.${verb.toLowerCase()}`, threadId, `${verb} “${thread.title}”`);
+    await auditVerb(tx, 'thread', threadId, verb, `“${thread.title}”`);
     hintReaders(tx, [thread], 'thread:updated', { threadId, forumId: thread.forumId });
   }
   return threadId;

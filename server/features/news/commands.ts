@@ -6,7 +6,7 @@ import { only } from '@server/platform/database/prepared';
 import { found, invalid } from '@server/platform/http/refusal';
 import { plainTextOf } from '@server/platform/markdown';
 import type { Tx } from '@server/platform/scope';
-import { audit } from '../audit/record';
+import { audit, auditVerb } from '../audit/record';
 import { attachFiles, detachFiles } from '../files/attachments';
 import { notify, retract } from '../notifications/notify';
 import { news } from './tables';
@@ -61,7 +61,7 @@ async function applyChange(tx: Tx, before: Item, change: Partial<NewsInput>) {
   if (after.announced && !before.announced) await announce(tx, after);
   if (before.announced && !after.announced) await retract(tx, [id]);
   const verb = verbs[before.status][status];
-  await audit(tx, `news.${verb.toLowerCase()}`, id, `${verb} “${after.title}”`);
+  await auditVerb(tx, 'news', id, verb, `“${after.title}”`);
   hint(tx, id, before, after);
   return id;
 }

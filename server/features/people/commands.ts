@@ -8,7 +8,7 @@ import { conflict, found, invalid, taken } from '@server/platform/http/refusal';
 import type { SystemTx, Tx } from '@server/platform/scope';
 import { addressProblem } from '../accounts/policy';
 import { accountColumns, users, type Account } from '../accounts/tables';
-import { audit } from '../audit/record';
+import { audit, auditVerb } from '../audit/record';
 import { accountPermissions } from './policy';
 import { followStanding, lockRoster } from './standing';
 
@@ -82,7 +82,7 @@ async function auditChange(tx: Tx, before: Account, after: Account) {
   if (edited.length) await audit(tx, 'user.edited', id, `Edited ${name} (${edited.join(', ')})`);
   if (after.directoryVisible !== before.directoryVisible) {
     const verb = after.directoryVisible ? 'Listed' : 'Unlisted';
-    await audit(tx, `user.${verb.toLowerCase()}`, id, `${verb} ${name} in the directory`);
+    await auditVerb(tx, 'user', id, verb, `${name} in the directory`);
   }
 }
 

@@ -3,8 +3,8 @@ import type { User, UserQuery } from '@domain/contract/people';
 import { arg } from '@server/platform/database/prepared';
 import { found } from '@server/platform/http/refusal';
 import type { Call } from '@server/platform/scope';
-import { personColumns, presentPerson } from '../accounts/person';
-import { selectUser } from '../accounts/queries';
+import { personColumns } from '../accounts/person';
+import { presentAccount, selectUser } from '../accounts/queries';
 import { memberFinder, memberGroup } from '../accounts/search';
 import { users, type Account } from '../accounts/tables';
 import { accountPermissions } from './policy';
@@ -29,12 +29,7 @@ const findUsers = memberFinder(
 );
 
 const presentUser = (user: Pick<Account, keyof typeof userColumns>): User => ({
-  ...presentPerson(user),
-  email: user.email,
-  role: user.role,
-  room: user.room,
-  department: user.department,
-  directoryVisible: user.directoryVisible,
+  ...presentAccount(user),
   active: user.active,
   retired: user.retiredAt !== null,
   hasSignedIn: user.firstSignInAt !== null,

@@ -5,7 +5,7 @@ import type { Feature } from '@server/platform/feature';
 import type { Tx } from '@server/platform/scope';
 import { endSessionsOf } from '../accounts/sessions';
 import type { Account } from '../accounts/tables';
-import { audit } from '../audit/record';
+import { audit, auditVerb } from '../audit/record';
 
 type Standing = Pick<Account, 'id' | 'name' | 'role' | 'active'>;
 
@@ -27,7 +27,7 @@ export async function followStanding(
   }
   if (after.active !== before.active) {
     const verb = after.active ? 'Restored' : 'Deactivated';
-    await audit(tx, `user.${verb.toLowerCase()}`, id, `${verb} ${name}`);
+    await auditVerb(tx, 'user', id, verb, name);
   }
   await endSessionsOf(tx, id);
   for (const feature of features) {

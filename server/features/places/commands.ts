@@ -3,13 +3,13 @@ import type { PlaceInput } from '@domain/contract/places';
 import { counted } from '@domain/rules/text';
 import { conflict, found } from '@server/platform/http/refusal';
 import type { Tx } from '@server/platform/scope';
-import { audit } from '../audit/record';
+import { auditVerb } from '../audit/record';
 import { events } from '../events/tables';
 import { places } from './tables';
 
 async function record(tx: Tx, verb: string, rows: (typeof places.$inferSelect)[]) {
   const { id, name } = found(rows, 'place');
-  await audit(tx, `place.${verb.toLowerCase()}`, id, `${verb} the place “${name}”`);
+  await auditVerb(tx, 'place', id, verb, `the place “${name}”`);
   tx.emit('everyone', 'places:updated');
   return id;
 }

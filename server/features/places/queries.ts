@@ -1,5 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
-import type { PlaceQuery } from '@domain/contract/places';
+import type { SearchQuery } from '@domain/contract/fields';
 import { bestFirst, pageLimit } from '@server/platform/database/paging';
 import { arg, prepared } from '@server/platform/database/prepared';
 import { holdsEveryWord } from '@server/platform/database/search';
@@ -30,7 +30,7 @@ const selectMatches = prepared(db => {
 export const loadPlace = async ({ db }: Scope, placeId: string) =>
   found(await selectPlace(db, { id: placeId }), 'place');
 
-export async function listPlaces({ db }: Scope, query: PlaceQuery) {
+export async function listPlaces({ db }: Scope, query: SearchQuery) {
   const rows = await selectMatches(db, { q: query.q, ...bestFirst.args(query) });
   return bestFirst.page(
     rows,

@@ -4,8 +4,7 @@
 import { and, asc, desc, ne, sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
-import { id, instantInput } from '@domain/contract/fields';
-import type { SearchQuery } from '@domain/contract/queues';
+import { id, instantInput, type SearchQuery } from '@domain/contract/fields';
 import type { Db } from '@server/platform/database/connection';
 import { highestId, keyset, lowestId } from '@server/platform/database/paging';
 import { arg, prepared } from '@server/platform/database/prepared';

@@ -2,7 +2,7 @@
 
 import { and, sql } from 'drizzle-orm';
 import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
-import type { SearchQuery } from '@domain/contract/queues';
+import type { SearchQuery } from '@domain/contract/fields';
 import type { Call, SystemTx } from '@server/platform/scope';
 import { personColumns, presentPerson } from '../accounts/person';
 import { inDirectory, viewerArgs } from '../accounts/policy';

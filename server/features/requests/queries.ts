@@ -1,7 +1,6 @@
 import { and, desc, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import type { PageQuery } from '@domain/contract/fields';
-import type { SearchQuery } from '@domain/contract/queues';
+import type { PageQuery, SearchQuery } from '@domain/contract/fields';
 import type {
   RequestFilter,
   RequestSummary,

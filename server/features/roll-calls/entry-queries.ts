@@ -2,7 +2,8 @@
 
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import type { EntryQuery, RollCallEntry } from '@domain/contract/roll-calls';
+import type { SearchQuery } from '@domain/contract/fields';
+import type { RollCallEntry } from '@domain/contract/roll-calls';
 import { dayIn } from '@domain/rules/college-time';
 import { answerNames } from '@domain/rules/roll-calls';
 import { byPosition, pageLimit } from '@server/platform/database/paging';
@@ -55,7 +56,7 @@ const presentEntry = (row: RowOf<typeof selectEntries>): RollCallEntry => ({
   hasDevice: row.hasDevice,
 });
 
-export async function listEntries(call: Call, rollCallId: string, query: EntryQuery) {
+export async function listEntries(call: Call, rollCallId: string, query: SearchQuery) {
   const rows = await selectEntries(call.db, { rollCallId, q: query.q, ...byPosition.args(query) });
   // Tells an empty list from a missing roll call.
   if (!rows.length) await loadBoard(call, rollCallId);
