@@ -26,7 +26,6 @@ const servicesSummary = z.object({
   casesAwaitingMe: z.int(),
   totalPendingCents: z.int(),
 });
-export type ServicesSummary = z.infer<typeof servicesSummary>;
 
 export const queueRoutes = {
   'GET /staff': {

@@ -3,7 +3,7 @@
 import type { ZodObject, ZodType } from 'zod';
 import type { Access } from '../rules/roles';
 
-export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 export interface RouteSpec {
   summary: string;

@@ -4,7 +4,6 @@ import { z } from 'zod';
 import type { RouteTable } from './route';
 
 export const college = z.object({ name: z.string(), timeZone: z.string() });
-export type College = z.infer<typeof college>;
 
 export const systemRoutes = {
   'GET /health': {

@@ -28,7 +28,7 @@ export function weeksOf(month: string) {
   return daysFrom(firstMonday, last, 7).map(monday => daysFrom(monday, shiftDay(monday, 6)));
 }
 
-export function dayStartIn(zone: string, day: string) {
+function dayStartIn(zone: string, day: string) {
   const date = new Date(day);
   return new Date(+new TZDate(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate(), zone));
 }

@@ -1,5 +1,6 @@
 // Kinds of event, seats, and when signing up and leaving are open.
 
+import { enUS } from 'date-fns/locale/en-US';
 import { daysOf, type Span } from './calendar';
 import { formatDay, formatIn, HOUR, type Instant } from './college-time';
 import { isStaff, type Role } from './roles';
@@ -30,7 +31,7 @@ interface Standing extends Span {
   needsSignup: boolean;
 }
 
-export const holdsPlace = (signup: MySignup) => signup !== null && signup.state !== 'cancelled';
+const holdsPlace = (signup: MySignup) => signup !== null && signup.state !== 'cancelled';
 
 export const matchesFilter = (
   event: { kind: EventKind; mySignup: MySignup },
@@ -60,11 +61,8 @@ export const eventAbilities = (role: Role, event: Standing, mine: MySignup, now:
   edit: isStaff(role),
 });
 
-/** "1st", "12th", "22nd". Hermes has no Intl.PluralRules of its own. */
-export function ordinal(position: number) {
-  const isTeen = Math.floor(position / 10) % 10 === 1;
-  return `${position}${(!isTeen && ['th', 'st', 'nd', 'rd'][position % 10]) || 'th'}`;
-}
+/** "1st", "12th", "22nd". This locale is the one that date-fns bundles anyway. */
+export const ordinal = (position: number) => enUS.localize.ordinalNumber(position);
 
 export const waitlistedAt = (position: number) => `You're ${ordinal(position)} on the waitlist`;
 
