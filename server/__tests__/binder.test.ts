@@ -24,6 +24,16 @@ test('invalid input names every field at fault', async ({ staff }) => {
   });
 });
 
+test('a blank query parameter counts as not given', async ({ college, staff }) => {
+  college.setTime('2027-03-01T00:00:00Z');
+  const times = { startsAt: '2027-03-02T08:00:00Z', endsAt: '2027-03-02T09:00:00Z' };
+  const event = await staff.call('POST /events', {
+    body: { kind: 'event', title: 'Choir', ...times },
+  });
+  const query = { from: '', to: '', filter: '', cursor: '', limit: '' };
+  expect(await staff.call('GET /events', { query })).toEqual({ items: [event], nextCursor: null });
+});
+
 test('broken ids, cursors, limits and bodies are refused', async ({ college, staff }) => {
   const headers = { Authorization: `Bearer ${staff.token}` };
   const post = body => fetch(`${college.origin}/api/v1/news`, { method: 'POST', headers, body });

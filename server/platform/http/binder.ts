@@ -9,7 +9,7 @@ import type { Actor, Tx } from '../scope';
 import type { Gate } from './gate';
 import type { RawAnswer, Route } from './handlers';
 import { writeOnce } from './idempotency';
-import { readBody, readParams, validate } from './input';
+import { readBody, readParams, readQuery } from './input';
 import { notFound, Refusal, unavailable } from './refusal';
 import { discardUpload, receiveUpload } from './upload';
 
@@ -33,7 +33,7 @@ function serve(runtime: Runtime, gate: Gate, { key, spec, handle }: Route) {
     const admittedAt = performance.now();
     const call = {
       params: readParams(request),
-      query: spec.query && validate(spec.query, request.query),
+      query: spec.query && readQuery(spec.query, request),
       body: spec.body && (await readBody(spec.body, request, response)),
       file: spec.upload && (await receiveUpload(request, response)),
       runtime,

@@ -26,6 +26,12 @@ export function readParams({ params }: Request) {
   return params;
 }
 
+/** A blank parameter counts as not given, as in `?from=&to=`. */
+export function readQuery(schema: ZodType, { query }: Request) {
+  for (const name in query) if (query[name] === '') delete query[name];
+  return validate(schema, query);
+}
+
 const DEEPEST_NESTING = 8;
 
 const nestsWithin = (value: unknown, depth: number): boolean =>
