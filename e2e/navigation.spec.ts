@@ -81,13 +81,17 @@ test("a link to another role's part of Manage says whose it is", async ({ open }
   await expect(title(page, 'Manage')).toBeVisible();
 });
 
-test('Refresh brings what the socket missed', async ({ open, college }) => {
-  const page = await open(null);
+test('Refresh brings what the socket missed, and says when it fails', async ({ open, college }) => {
+  const page = await open(null, '/', { serviceWorkers: 'block' });
   await page.routeWebSocket(/socket\.io/, () => {});
   await logIn(page, 'resident');
   await expect(text(page, 'Nothing posted yet')).toBeVisible();
   await startThread(await college.member('staff'));
+  const refusal = { status: 429, json: { code: 'too_many', message: 'Wait a minute' } };
+  await page.route('**/api/v1/feed*', route => route.fulfill(refusal), { times: 1 });
   await button(page, 'Refresh').click();
+  await expect(text(page, /may be out of date/)).toBeVisible();
+  await button(page, 'Try again').click();
   await expect(text(page, 'Bar fridge')).toBeVisible();
 });
 
@@ -112,4 +116,16 @@ test("a screen that can't be drawn or downloaded says so, and can be left or ret
     expect.stringMatching(/^TypeError/),
     expect.stringMatching(/^AsyncRequireError/),
   ]);
+});
+
+test('a first visit that is cut off halfway is not left blank', async ({ open, consoleErrors }) => {
+  const page = await open('staff', '/manage', { serviceWorkers: 'block' });
+  await expect(title(page, 'Manage')).toBeVisible();
+  await page.route('**/_layout-*.js', route => route.abort());
+  await page.reload();
+  await expect(title(page, 'Something went wrong')).toBeVisible();
+  await page.unrouteAll();
+  await button(page, 'Back to the feed').click();
+  await expect(title(page, 'Feed')).toBeVisible();
+  expect(consoleErrors.splice(0).filter(error => !error.includes('_layout-'))).toEqual([]);
 });

@@ -77,3 +77,12 @@ test('an admin fixes a roster, imports it, and farewells the missing', async ({
   await expect(text(page, 'Imported a roster: 1 added, 0 changed')).toBeVisible();
   await expect(text(page, 'Deactivated Mia Thompson')).toBeVisible();
 });
+
+test('a name with no place to break stays on a small phone', async ({ open, college }) => {
+  const name = 'Wolfeschlegelsteinhausenbergerdorff';
+  const { id } = await college.enrol('wolfe', { name });
+  const page = await open('resident', `/directory/${id}`, {
+    viewport: { width: 320, height: 640 },
+  });
+  expect((await text(page, name).boundingBox()).width).toBeLessThanOrEqual(256);
+});

@@ -29,7 +29,7 @@ function Chart({ weeks }: RouteOutput<'GET /queues/requests/weeks'>) {
           </Inline>
         ))}
       </Inline>
-      <Inline gap="none" style={styles.standing}>
+      <Inline style={styles.weeks}>
         {weeks.map(week => (
           <Column
             key={week.monday}
@@ -42,7 +42,13 @@ function Chart({ weeks }: RouteOutput<'GET /queues/requests/weeks'>) {
             <Inline gap="xs" style={[styles.standing, styles.baseline]}>
               {series.map(({ name }) => (
                 <View key={name} style={styles.barColumn}>
-                  <Text variant="caption" color="secondary" centered>
+                  <Text
+                    variant="caption"
+                    color="secondary"
+                    centered
+                    maxFontSizeMultiplier={1.3}
+                    style={styles.figure}
+                  >
                     {week[name]}
                   </Text>
                   <View
@@ -55,7 +61,7 @@ function Chart({ weeks }: RouteOutput<'GET /queues/requests/weeks'>) {
                 </View>
               ))}
             </Inline>
-            <Text variant="caption" color="muted" centered>
+            <Text variant="caption" color="muted" centered maxFontSizeMultiplier={1.3}>
               {formatDay(week.monday, 'd MMM')}
             </Text>
           </Column>
@@ -77,9 +83,16 @@ export function RequestsChart() {
 
 const useStyles = themedStyles(colors => ({
   standing: { alignItems: 'flex-end', justifyContent: 'center' },
-  baseline: { borderBottomWidth: 1, borderColor: colors.line },
-  barColumn: { minWidth: 18 },
-  bar: { borderTopLeftRadius: space.xs, borderTopRightRadius: space.xs },
+  weeks: { alignItems: 'flex-start' },
+  baseline: {
+    height: TALLEST_BAR + space.xl,
+    gap: 2,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+  barColumn: { flex: 1, maxWidth: 24, alignItems: 'center' },
+  figure: { minWidth: space.xxl },
+  bar: { alignSelf: 'stretch', borderTopLeftRadius: space.xs, borderTopRightRadius: space.xs },
   swatch: { width: space.md, height: space.md, borderRadius: space.xs },
   opened: { backgroundColor: colors.accent },
   resolved: { backgroundColor: colors.brand },

@@ -117,7 +117,7 @@ export function PlaceBrowser({ selectedId, onSelect }: Props) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  search: { paddingHorizontal: space.lg, paddingTop: space.md },
+  search: { paddingHorizontal: space.lg, paddingTop: space.lg },
   sideBySide: { flexDirection: 'row-reverse' },
   map: { flex: 1, paddingHorizontal: space.lg, paddingTop: space.md },
   wideMap: { flex: 1.7, paddingLeft: 0, paddingTop: space.lg, paddingBottom: space.lg },

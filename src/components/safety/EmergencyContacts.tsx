@@ -1,7 +1,9 @@
 // The numbers to call when something can't wait.
 
-import { Button, Group, Inline, Notice, Section, Text } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { Column, Group, Notice, Section, Text, Touchable } from '@/components/ui';
 import { useEmergencyContacts } from '@/hooks/useDuty';
+import { size, space } from '@/theme';
 import { CallRow, dial } from './CallRow';
 
 const notWatched = "Cases and bookings aren't watched around the clock. If it can't wait, call.";
@@ -23,16 +25,31 @@ export function EmergencyContacts() {
 export function UrgentHelpNotice() {
   return (
     <Notice tone="warning" icon="call-outline" message={notWatched}>
-      <Inline wrap>
+      <Column gap="none">
         {useEmergencyContacts().map(({ id, name, phone }) => (
-          <Button
-            key={id}
-            variant="secondary"
-            label={`${name} ${phone}`}
-            onPress={() => dial(phone)}
-          />
+          <Touchable key={id} onPress={() => dial(phone)} style={styles.line}>
+            <Text variant="label" tone="warning">
+              {name}
+            </Text>
+            <Text variant="label" tone="warning" style={styles.number}>
+              {phone}
+            </Text>
+          </Touchable>
         ))}
-      </Inline>
+      </Column>
     </Notice>
   );
 }
+
+const styles = StyleSheet.create({
+  line: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+    padding: space.xs,
+  },
+  number: { textDecorationLine: 'underline' },
+});

@@ -23,7 +23,7 @@ export function DateTimeInput({ mode, label, value, invalid, onChange }: DateTim
 }
 
 // The browser's own icon needs the room when two of these share a small phone's width.
-const roomForIcon = { paddingRight: space.xs };
+const roomForIcon = { paddingRight: space.sm };
 
 const bare = {
   flex: 1,

@@ -20,6 +20,7 @@ export function ModalLayer({
   children: ReactNode;
 }) {
   const depth = use(Depth) + 1;
+  const underQuestion = useFeedback(state => state.question !== null);
   useEffect(() => {
     countModal(1);
     return () => countModal(-1);
@@ -32,6 +33,7 @@ export function ModalLayer({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
+      aria-hidden={underQuestion}
       onRequestClose={onClose}
     >
       <Depth value={depth}>{children}</Depth>

@@ -9,7 +9,7 @@ import { radius, space, themedStyles } from '@/theme';
 import { Button } from './Button';
 import { Column } from './Layout';
 import { column, useEndPadding } from './Scroll';
-import { Loaded, Placeholder, type PlaceholderProps } from './States';
+import { Loaded, Placeholder, StaleNotice, type PlaceholderProps } from './States';
 
 interface Props<Item> {
   read: Read<Item[]> & Partial<PagedRead<Item>>;
@@ -55,7 +55,12 @@ export function PagedList<Item extends { id: string }>({
         </View>
       )}
       ListHeaderComponent={
-        <Column style={[column, header ? styles.header : styles.noHeader]}>{header}</Column>
+        <Column style={[column, styles.header]}>
+          {header}
+          <StaleNotice read={read} />
+          {/* Gives whatever stands above a gap before the first row. */}
+          <View />
+        </Column>
       }
       ListEmptyComponent={
         <View style={column}>
@@ -83,8 +88,7 @@ export function PagedList<Item extends { id: string }>({
 }
 
 const useStyles = themedStyles(colors => ({
-  header: { paddingTop: space.lg, paddingBottom: space.md },
-  noHeader: { height: space.lg },
+  header: { paddingTop: space.lg },
   apart: { marginBottom: space.md },
   joined: {
     overflow: 'hidden',

@@ -38,7 +38,12 @@ export function Sheet({ title, onClose, unsaved, children }: Props) {
           onPress={event => isSecondTap(event.nativeEvent) || close()}
           style={[StyleSheet.absoluteFill, styles.scrim]}
         />
-        <KeyboardAvoidingView behavior="padding" style={styles.aboveKeyboard}>
+        {/* Takes the first focus. A control that is still sliding in would be scrolled to. */}
+        <KeyboardAvoidingView
+          {...(Platform.OS === 'web' && { tabIndex: -1 })}
+          behavior="padding"
+          style={styles.aboveKeyboard}
+        >
           <SheetPanel onSwipedAway={unsaved ? undefined : onClose}>
             <Inline>
               <Text variant="section" heading={2} style={styles.title}>
@@ -62,6 +67,8 @@ const useStyles = themedStyles(colors => ({
     maxWidth: 560,
     alignSelf: 'center',
     pointerEvents: 'box-none',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   title: { flex: 1 },
 }));

@@ -9,6 +9,7 @@ import { space, type Tone } from '@/theme';
 import { Button } from './Button';
 import { IconSquare, type IconName } from './Icon';
 import { Column } from './Layout';
+import { Notice } from './Notice';
 import { Skeleton, type SkeletonShape } from './Skeleton';
 import { Text } from './Text';
 
@@ -80,6 +81,16 @@ function ReadFailure({ error, refetch }: Pick<Read<unknown>, 'error' | 'refetch'
   );
 }
 
+/** Owns up to a refresh that failed over older data. Offline, the banner already does. */
+export function StaleNotice({ read: { data, error, refetch } }: { read: Read<unknown> }) {
+  if (data === undefined || !error || error instanceof Unreachable) return null;
+  return (
+    <Notice tone="warning" message="This didn't refresh, so it may be out of date.">
+      <Button variant="secondary" label="Try again" onPress={refetch} />
+    </Notice>
+  );
+}
+
 interface LoadedProps<Data> {
   read: Read<Data>;
   skeleton?: SkeletonShape;
@@ -98,6 +109,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     maxWidth: 360,
     paddingHorizontal: space.lg,
-    paddingVertical: 48,
+    paddingVertical: space.xxl,
   },
 });

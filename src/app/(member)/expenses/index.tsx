@@ -8,7 +8,7 @@ import { useMyExpenses } from '@/hooks/useExpenses';
 
 export default function MyExpensesScreen() {
   const read = useMyExpenses();
-  const onlyDrafts = read.error && read.data && (
+  const onlyDrafts = read.error && read.data && !read.firstPage && (
     <Notice tone="warning" message="Your claims didn't load, so these are only your drafts.">
       <Button variant="secondary" label="Try again" onPress={read.refetch} />
     </Notice>
@@ -23,7 +23,7 @@ export default function MyExpensesScreen() {
     >
       <PagedList
         grouped
-        read={read}
+        read={onlyDrafts ? { ...read, error: null } : read}
         header={read.firstPage ? <PendingTotal totals={read.firstPage} /> : onlyDrafts}
         renderItem={expense => <MyExpenseRow expense={expense} />}
         empty={{
