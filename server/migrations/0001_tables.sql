@@ -519,7 +519,7 @@ CREATE INDEX "news_feed" ON "news" USING btree ("pinned","published_at","id") WH
 CREATE INDEX "news_by_status" ON "news" USING btree ("status","updated_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_inbox" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
-CREATE INDEX "notifications_outbox" ON "notifications" USING btree ("push_due_at") WHERE "notifications"."push_due_at" is not null;--> statement-breakpoint
+CREATE INDEX "notifications_outbox" ON "notifications" USING btree ("is_safety" DESC NULLS FIRST,"push_due_at") WHERE "notifications"."push_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_source" ON "notifications" USING btree ("source_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_user" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_session" ON "push_tokens" USING btree ("session_id");--> statement-breakpoint

@@ -6,7 +6,8 @@ import type { Runtime } from './runtime';
 export interface Job {
   name: string;
   everyMs: number;
-  run(runtime: Runtime): Promise<unknown>;
+  /** A long job should return once `stopping` is aborted. */
+  run(runtime: Runtime, stopping: AbortSignal): Promise<unknown>;
 }
 
 // Under a burst of writes, one run serves all the wakes of this long.
@@ -15,25 +16,25 @@ const WAKE_DELAY_MS = 100;
 function schedule(job: Job, runtime: Runtime) {
   let lastRun: Promise<unknown> = Promise.resolve();
   let pendingWake: NodeJS.Timeout | undefined;
-  let stopped = false;
+  const stopping = new AbortController();
 
   const runNext = () =>
     (lastRun = lastRun
       .then(() => {
         clearTimeout(pendingWake);
         pendingWake = undefined;
-        return job.run(runtime);
+        return job.run(runtime, stopping.signal);
       })
       .catch(err => runtime.log.error({ err, job: job.name }, 'A job failed')));
 
   function wake() {
-    if (!stopped) pendingWake ??= setTimeout(runNext, WAKE_DELAY_MS);
+    if (!stopping.signal.aborted) pendingWake ??= setTimeout(runNext, WAKE_DELAY_MS);
   }
   const interval = setInterval(wake, job.everyMs);
   wake();
 
   function stop() {
-    stopped = true;
+    stopping.abort();
     clearInterval(interval);
     clearTimeout(pendingWake);
     return lastRun;

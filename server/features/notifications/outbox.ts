@@ -101,8 +101,8 @@ async function deliver({ database, push, clock, log }: Runtime, { ids, messages 
 export const sendPushes: Job = {
   name: 'send pushes',
   everyMs: 5000,
-  async run(runtime) {
-    for (;;) {
+  async run(runtime, stopping) {
+    while (!stopping.aborted) {
       const batch = await runtime.database.transaction(db => claimBatch(db, runtime.clock()));
       if (!batch.ids.length || !(await deliver(runtime, batch))) return;
     }

@@ -29,7 +29,7 @@ export const notifications = pgTable(
       .on(table.userId)
       .where(sql`${table.readAt} is null`),
     index('notifications_outbox')
-      .on(table.pushDueAt)
+      .on(table.isSafety.desc().nullsFirst(), table.pushDueAt)
       .where(sql`${table.pushDueAt} is not null`),
     index('notifications_source').on(table.sourceId),
   ]
