@@ -478,6 +478,7 @@ ALTER TABLE "roll_call_entries" ADD CONSTRAINT "roll_call_entries_marked_by_id_u
 ALTER TABLE "roll_calls" ADD CONSTRAINT "roll_calls_started_by_id_users_id_fk" FOREIGN KEY ("started_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_email" ON "users" USING btree ("email") WHERE "users"."retired_at" is null;--> statement-breakpoint
+CREATE INDEX "users_active_by_role" ON "users" USING btree ("role") WHERE "users"."active";--> statement-breakpoint
 CREATE INDEX "users_by_name" ON "users" USING btree ("sort_name","id");--> statement-breakpoint
 CREATE INDEX "users_search" ON "users" USING gin ("search_keys") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "audit_entries_order" ON "audit_entries" USING btree ("at","id");--> statement-breakpoint
@@ -504,6 +505,7 @@ CREATE INDEX "signups_order" ON "signups" USING btree ("event_id","turn");--> st
 CREATE INDEX "expenses_mine" ON "expenses" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "expenses_by_state" ON "expenses" USING btree ("state","submitted_at","id");--> statement-breakpoint
 CREATE INDEX "expenses_submitted" ON "expenses" USING btree ("submitted_at","id");--> statement-breakpoint
+CREATE INDEX "expenses_pending_count" ON "expenses" USING btree ("user_id") WHERE "expenses"."state" in ('submitted', 'approved');--> statement-breakpoint
 CREATE INDEX "expenses_queue" ON "expenses" USING btree ("submitted_at","id") WHERE "expenses"."state" in ('submitted', 'approved');--> statement-breakpoint
 CREATE INDEX "expenses_receipt" ON "expenses" USING btree ("receipt_id");--> statement-breakpoint
 CREATE INDEX "expenses_search" ON "expenses" USING gin ("search_keys") WITH (gin_pending_list_limit=64);--> statement-breakpoint
@@ -526,6 +528,7 @@ CREATE INDEX "push_tokens_session" ON "push_tokens" USING btree ("session_id");-
 CREATE INDEX "request_entries_timeline" ON "request_entries" USING btree ("request_id","position");--> statement-breakpoint
 CREATE INDEX "requests_mine" ON "requests" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "requests_queue" ON "requests" USING btree ((not "urgent"),"created_at","id") WHERE "requests"."state" in ('submitted', 'in_progress');--> statement-breakpoint
+CREATE INDEX "requests_open_count" ON "requests" USING btree ("user_id") WHERE "requests"."state" in ('submitted', 'in_progress');--> statement-breakpoint
 CREATE INDEX "requests_opened" ON "requests" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "requests_finished" ON "requests" USING btree ("resolved_at","id");--> statement-breakpoint
 CREATE INDEX "requests_to_close" ON "requests" USING btree ("resolved_at") WHERE "requests"."state" = 'resolved';--> statement-breakpoint

@@ -51,6 +51,9 @@ export const users = pgTable(
     uniqueIndex('users_email')
       .on(table.email)
       .where(sql`${table.retiredAt} is null`),
+    index('users_active_by_role')
+      .on(table.role)
+      .where(sql`${table.active}`),
     index('users_by_name').on(table.sortName, table.id),
     index('users_search').using('gin', table.searchKeys).with({ fastupdate: false }),
     check('users_email_lower_case', sql`${table.email} = lower(${table.email})`),

@@ -37,6 +37,7 @@ export const expenses = pgTable(
     index('expenses_mine').on(table.userId, table.createdAt, table.id),
     index('expenses_by_state').on(table.state, table.submittedAt, table.id),
     index('expenses_submitted').on(table.submittedAt, table.id),
+    index('expenses_pending_count').on(table.userId).where(isPending(table)),
     index('expenses_queue').on(table.submittedAt, table.id).where(isPending(table)),
     index('expenses_receipt').on(table.receiptId),
     index('expenses_search').using('gin', table.searchKeys).with({ gin_pending_list_limit: 64 }),

@@ -36,6 +36,7 @@ export const requests = pgTable(
     index('requests_queue')
       .on(sql`(not ${table.urgent})`, table.createdAt, table.id)
       .where(isOpen(table)),
+    index('requests_open_count').on(table.userId).where(isOpen(table)),
     index('requests_opened').on(table.createdAt),
     index('requests_finished').on(table.resolvedAt, table.id),
     index('requests_to_close')

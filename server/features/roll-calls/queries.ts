@@ -1,4 +1,4 @@
-import { and, desc, eq, isNull, not, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, isNull, not, sql, type SQL } from 'drizzle-orm';
 import type { PageQuery } from '@domain/contract/fields';
 import type { MyRollCall, RollCallBoard, RollCallSummary } from '@domain/contract/roll-calls';
 import type { Db } from '@server/platform/database/connection';
@@ -28,6 +28,7 @@ const selectPage = prepared(db =>
     .limit(pageLimit)
 );
 
+const onTheList = eq(entries.rollCallId, arg('rollCallId'));
 const countOf = (condition?: SQL) => sql`count(*) filter (where ${condition})`.mapWith(Number);
 
 const selectCounts = prepared(db =>
@@ -37,10 +38,16 @@ const selectCounts = prepared(db =>
       needHelp: countOf(eq(entries.answer, 'need_help')),
       away: countOf(eq(entries.answer, 'away')),
       unanswered: countOf(isNull(entries.answer)),
-      unreachable: countOf(and(isNull(entries.answer), not(hasDevice(db, entries.userId)))),
+      // As a query of its own, it joins the devices once instead of looking up each member's.
+      unreachable: sql`${db
+        .select({ count: count() })
+        .from(entries)
+        .where(
+          and(onTheList, isNull(entries.answer), not(hasDevice(db, entries.userId)))
+        )}`.mapWith(Number),
     })
     .from(entries)
-    .where(eq(entries.rollCallId, arg('rollCallId')))
+    .where(onTheList)
 );
 
 const selectMine = prepared(db =>

@@ -22,8 +22,9 @@ export function openDatabase(url: string, log: Log) {
     max: 12,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
-    // Compiling costs far more than any of these short queries takes to run.
-    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+    // Compiling costs far more than any of these short queries takes to run. A college's tables fit
+    // in memory, so the default page cost, meant for spinning disks, would shun their indexes.
+    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off -c random_page_cost=1.1',
   });
   // Without listeners on the pool and on each client, a dropped connection ends the process.
   const noteLoss = (err: Error) => log.warn({ err }, 'Lost a database connection');
