@@ -129,3 +129,24 @@ test('a first visit that is cut off halfway is not left blank', async ({ open, c
   await expect(title(page, 'Feed')).toBeVisible();
   expect(consoleErrors.splice(0).filter(error => !error.includes('_layout-'))).toEqual([]);
 });
+
+test('a sheet still works when its sliding panel fails to download', async ({ open }) => {
+  const page = await open('staff', '/manage/forums', { serviceWorkers: 'block' });
+  await page.route('**/SheetPanel-*.js', route => route.abort());
+  await button(page, 'New forum').click();
+  await field(page, 'Name').fill('Sport');
+  await button(page, 'Save forum').click();
+  await expect(button(page, 'Move Sport up')).toBeVisible();
+});
+
+test("after a session ends, the next member doesn't land on the last one's screen", async ({
+  open,
+  college,
+}) => {
+  const page = await open('resident', '/counselling');
+  await expect(title(page, 'Counselling')).toBeVisible();
+  await college.db.execute('delete from sessions');
+  await page.reload();
+  await logIn(page, 'staff');
+  await expect(title(page, 'Feed')).toBeVisible();
+});

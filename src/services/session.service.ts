@@ -101,7 +101,11 @@ export async function startSession(exchange: () => Promise<Session>) {
   const { token, user } = await exchange();
   await inTurn(async () => {
     await loadMemberStores(token);
-    await eraseOtherMembers(eraseFiles);
+    await eraseOtherMembers(() => {
+      // Even the screen that another member was on is theirs to know.
+      useSession.setState({ destination: '/' });
+      return eraseFiles();
+    });
     await useAccount.setState({ me: user });
     await writeSecret(TOKEN, token);
     useSession.setState({ token });

@@ -1,14 +1,15 @@
 // The map: Mapbox when it has a token and tiles, and otherwise the plain plan.
 
-import { lazy, Suspense, useState } from 'react';
+import { Suspense, useState } from 'react';
 import { View } from 'react-native';
+import { lazyOr } from '@/lib/lazy-or';
 import { mapboxToken } from '@/lib/settings';
 import { useConnection } from '@/store/connection.store';
 import { radius, themedStyles } from '@/theme';
 import type { MapProps } from './pins';
 import { Plan } from './Plan';
 
-const MapboxMap = lazy(() => import('./MapboxMap'));
+const MapboxMap = lazyOr(() => import('./MapboxMap'), Plan);
 
 export function CampusMap(props: MapProps) {
   const styles = useStyles();

@@ -1,9 +1,14 @@
 // Rich text. Its parser loads on first use, since the first screen doesn't need it.
 
-import { lazy, Suspense } from 'react';
+import { Suspense } from 'react';
+import { lazyOr } from '@/lib/lazy-or';
 import { Skeleton } from './Skeleton';
+import { Text } from './Text';
 
-const RichText = lazy(() => import('./RichText'));
+const RichText = lazyOr(
+  () => import('./RichText'),
+  ({ markdown }) => <Text variant="reading">{markdown}</Text>
+);
 
 export function Markdown({ source }: { source: string }) {
   return (

@@ -1,17 +1,27 @@
 // A bottom sheet, open for as long as it is mounted.
 
-import { lazy, Suspense, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, Pressable, StyleSheet } from 'react-native';
+import { Suspense, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { askToDiscard } from '@/hooks/useLeaveWarning';
 import { isSecondTap } from '@/lib/double-tap';
-import { themedStyles } from '@/theme';
+import { lazyOr } from '@/lib/lazy-or';
+import { space, themedStyles } from '@/theme';
 import { IconButton } from './Button';
 import { Inline } from './Layout';
 import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
 
+function StillPanel({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <ScrollView style={styles.still} contentContainerStyle={styles.stillContent}>
+      {children}
+    </ScrollView>
+  );
+}
+
 // The panel brings Reanimated and the gesture handler, which the first screen doesn't need.
-const SheetPanel = lazy(() => import('./SheetPanel'));
+const SheetPanel = lazyOr(() => import('./SheetPanel'), StillPanel);
 
 // A browser's focus trap would stop on anything that has a tab index, even -1.
 const unfocusable: object = { tabIndex: Platform.OS === 'web' ? null : -1 };
@@ -70,5 +80,7 @@ const useStyles = themedStyles(colors => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  still: { flexGrow: 0, marginTop: 'auto', backgroundColor: colors.card },
+  stillContent: { gap: space.md, padding: space.lg },
   title: { flex: 1 },
 }));
