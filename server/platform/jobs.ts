@@ -18,12 +18,12 @@ function schedule(job: Job, runtime: Runtime) {
   let pendingWake: NodeJS.Timeout | undefined;
   const stopping = new AbortController();
 
-  const runNext = () =>
+  const runNext = ({ signal } = stopping) =>
     (lastRun = lastRun
       .then(() => {
         clearTimeout(pendingWake);
         pendingWake = undefined;
-        return job.run(runtime, stopping.signal);
+        return job.run(runtime, signal);
       })
       .catch(err => runtime.log.error({ err, job: job.name }, 'A job failed')));
 
@@ -52,7 +52,8 @@ export function startJobs(runtime: Runtime) {
   }
   return {
     wake: (name: string) => named(name).wake(),
-    run: (name: string) => named(name).runNext(),
+    /** Runs a job to its end, even after the schedule has stopped. */
+    run: (name: string) => named(name).runNext(new AbortController()),
     stop: () => Promise.all([...schedules.values()].map(({ stop }) => stop())),
   };
 }
