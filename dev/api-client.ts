@@ -6,8 +6,6 @@ import { errorBody } from '@domain/contract/fields';
 import type { RouteSpec } from '@domain/contract/route';
 import { apiBase, fillPath, splitRouteKey } from '@domain/rules/addresses';
 
-export type ApiClient = ReturnType<typeof apiClient>;
-
 export interface Extras {
   headers?: Record<string, string>;
   file?: { bytes: Uint8Array | string; name: string };

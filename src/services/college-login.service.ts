@@ -9,7 +9,7 @@ import { callRoute } from './api.service';
 import { readSecret, writeSecret } from './secrets.service';
 import { startSession } from './session.service';
 
-export interface LoginAnswer {
+interface LoginAnswer {
   code?: string;
   state?: string;
 }

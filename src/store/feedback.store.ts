@@ -3,7 +3,7 @@
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 
-export interface Question {
+interface Question {
   title: string;
   message: string;
   /** Names the action, such as "Delete". */

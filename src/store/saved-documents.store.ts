@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import type { DocumentSummary } from '@domain/contract/documents';
 import { createMemberStore } from './member-storage';
 
-export interface SavedDocument extends DocumentSummary {
+interface SavedDocument extends DocumentSummary {
   /** Above `version` while a newer one is known but isn't here yet. */
   latestVersion: number;
 }

@@ -8,7 +8,7 @@ import type { PdfUpload } from '@/hooks/usePdfUpload';
 import { fileSize } from '@/lib/document-labels';
 import { messageOf } from '@/lib/failure';
 
-export type AttachedPdf = Pick<StoredFile, 'id' | 'name' | 'size'> | null;
+type AttachedPdf = Pick<StoredFile, 'id' | 'name' | 'size'> | null;
 
 export function PdfField<Values extends FieldValues>({
   control,

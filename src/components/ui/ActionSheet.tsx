@@ -6,7 +6,7 @@ import type { IconName } from './Icon';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
 
-export interface SheetAction {
+interface SheetAction {
   label: string;
   icon: IconName;
   tone?: Tone;

@@ -15,7 +15,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
-export interface AttachedPhoto {
+interface AttachedPhoto {
   id: string;
   url: string;
 }

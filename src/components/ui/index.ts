@@ -1,6 +1,6 @@
 // The kit.
 
-export { ActionSheet, type SheetAction } from './ActionSheet';
+export { ActionSheet } from './ActionSheet';
 export { Avatar, Byline } from './Avatar';
 export { Button, Buttons, IconButton } from './Button';
 export { Card, Group, Hairline } from './Card';
@@ -22,7 +22,7 @@ export { Notice } from './Notice';
 export { Page, PageBanner } from './Page';
 export { PagedList } from './PagedList';
 export { Photo } from './Photo';
-export { AddTile, PhotosField, type AttachedPhoto } from './PhotosField';
+export { AddTile, PhotosField } from './PhotosField';
 export { CountBadge, Pill, type PillProps } from './Pill';
 export { ProgressBar } from './ProgressBar';
 export { ReplyBox } from './ReplyBox';
@@ -33,7 +33,6 @@ export { SearchBox } from './SearchBox';
 export { Segments } from './Segments';
 export { Select, SelectField } from './Select';
 export { Sheet } from './Sheet';
-export { Skeleton } from './Skeleton';
 export { SplitView, useSelection } from './SplitView';
 export { Loaded, Placeholder, type PlaceholderProps } from './States';
 export { SwitchField, SwitchRow } from './SwitchRow';

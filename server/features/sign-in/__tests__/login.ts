@@ -7,7 +7,7 @@ import { startLoginProvider } from '../../../../dev/server/login-provider';
 import { freePort } from '../../../../dev/server/loopback';
 import { collegeSignIn } from '..';
 
-export const codeVerifier = 'v'.repeat(43);
+const codeVerifier = 'v'.repeat(43);
 export const appRequest = {
   redirect_uri: 'verandah://sign-in',
   state: 'app-state',
