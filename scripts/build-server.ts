@@ -19,6 +19,8 @@ buildSync({
   logLevel: 'warning',
 });
 cpSync('server/migrations', `${outdir}/migrations`, { recursive: true });
+// Installing from the copy keeps these tested versions, and drops what the server doesn't need.
+cpSync('package-lock.json', `${outdir}/package-lock.json`);
 writeFileSync(
   `${outdir}/package.json`,
   JSON.stringify({ name, version, private: true, type: 'module', engines, dependencies }, null, 2)
