@@ -1,12 +1,15 @@
 import { expect } from '@playwright/test';
+import { routes } from '../dev/routes';
 import { violationsOn } from './axe';
 import { desk, test } from './college';
-import { loaded, moveTo, routeFiles, routesBy, stopsOf } from './routes';
+import { loaded, moveTo, routesBy, stopsOf } from './routes';
 
 test.use({ demo: true });
 
 test('every route has an entry', () => {
-  expect(Object.values(routesBy).flatMap(Object.keys).sort()).toEqual(routeFiles().sort());
+  expect(Object.values(routesBy).flatMap(Object.keys).sort()).toEqual(
+    ['/+not-found', ...routes].sort()
+  );
 });
 
 const screens = { phone: { width: 320, height: 640 }, desk: desk.viewport };

@@ -1,13 +1,7 @@
 // Every route of the app, with who opens it in the demo college and the heading that it shows.
 
-import { readdirSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { title } from './college';
-
-export const routeFiles = () =>
-  readdirSync('src/app', { recursive: true })
-    .filter(file => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
-    .map(file => `/${file}`.replace(/\/\(\w+\)|(\/index)?\.tsx$/g, '') || '/');
 
 /** After the heading: the list that holds the record to open, and words that pick it out. */
 export const routesBy = {
