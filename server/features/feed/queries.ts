@@ -6,11 +6,11 @@ import type { FeedItem, FeedQuery } from '@domain/contract/feed';
 import { id, instantInput } from '@domain/contract/fields';
 import { fileUrl } from '@domain/rules/addresses';
 import type { Db } from '@server/platform/database/connection';
-import { jsonOf } from '@server/platform/database/json';
+import { isoText, jsonOf } from '@server/platform/database/json';
 import { highestId, keyset, pageLimit } from '@server/platform/database/paging';
 import { arg, prepared, type RowOf } from '@server/platform/database/prepared';
 import type { Call } from '@server/platform/scope';
-import { presentPerson } from '../accounts/person';
+import { personColumns, presentPerson } from '../accounts/person';
 import { viewerArgs } from '../accounts/policy';
 import { users } from '../accounts/tables';
 import { visible } from '../forums/policy';
@@ -22,13 +22,6 @@ const pinnedThenNewest = keyset(z.object({ pinned: z.boolean(), at: instantInput
   at: 'infinity',
   id: highestId,
 });
-
-/** In one column, because Drizzle maps a computed column far more slowly than a plain one. */
-interface NewsParts {
-  isAnnouncement: boolean;
-  isSafety: boolean;
-  imageId: string | null;
-}
 
 const newsPage = (db: Db) =>
   db
@@ -42,7 +35,11 @@ const newsPage = (db: Db) =>
       hidden: sql<boolean>`false`,
       forumId: sql<string>`null::uuid`,
       pinned: sql<boolean>`${news.pinned}`,
-      news: sql<NewsParts | null>`${jsonOf({ isAnnouncement: news.isAnnouncement, isSafety: news.isSafety, imageId: sql`${news.imageIds}[1]` })}`,
+      type: sql<
+        FeedItem['type']
+      >`case when ${news.isAnnouncement} then 'announcement' else 'news' end`,
+      isSafety: sql<boolean>`${news.isSafety}`,
+      imageId: sql<string | null>`${news.imageIds}[1]`,
     })
     .from(news)
     .where(
@@ -64,7 +61,9 @@ const threadPage = (db: Db) =>
       hidden: threads.hidden,
       forumId: threads.forumId,
       pinned: sql<boolean>`false`.as('pinned'),
-      news: sql<NewsParts | null>`null::json`.as('news'),
+      type: sql<FeedItem['type']>`'thread'`.as('type'),
+      isSafety: sql<boolean>`false`.as('is_safety'),
+      imageId: sql<string | null>`null::uuid`.as('image_id'),
     })
     .from(threads)
     .where(
@@ -85,18 +84,20 @@ const selectPage = prepared(db => {
     .as('item');
   return db
     .select({
-      id: item.id,
-      title: item.title,
-      excerpt: item.excerpt,
-      at: item.at,
-      pinned: item.pinned,
-      news: item.news,
-      replyCount: item.replyCount,
-      hidden: item.hidden,
-      authorId: item.authorId,
-      name: users.name,
-      photoId: users.photoId,
-      forumName: forums.name,
+      row: jsonOf({
+        id: item.id,
+        type: item.type,
+        title: item.title,
+        excerpt: item.excerpt,
+        author: jsonOf(personColumns(users)),
+        at: isoText(item.at),
+        replyCount: item.replyCount,
+        pinned: item.pinned,
+        isSafety: item.isSafety,
+        hidden: item.hidden,
+        forumName: sql<string | null>`${forums.name}`,
+        imageId: item.imageId,
+      }),
     })
     .from(item)
     .innerJoin(users, eq(users.id, item.authorId))
@@ -104,19 +105,19 @@ const selectPage = prepared(db => {
     .orderBy(desc(item.pinned), desc(item.at), desc(item.id));
 });
 
-const presentItem = (row: RowOf<typeof selectPage>): FeedItem => ({
+const presentItem = ({ row }: RowOf<typeof selectPage>): FeedItem => ({
   id: row.id,
-  type: !row.news ? 'thread' : row.news.isAnnouncement ? 'announcement' : 'news',
+  type: row.type,
   title: row.title,
   excerpt: row.excerpt,
-  author: presentPerson({ id: row.authorId, name: row.name, photoId: row.photoId }),
-  at: row.at.toISOString(),
+  author: presentPerson(row.author),
+  at: row.at,
   replyCount: row.replyCount,
   pinned: row.pinned,
-  isSafety: row.news?.isSafety ?? false,
+  isSafety: row.isSafety,
   hidden: row.hidden,
   forumName: row.forumName,
-  imageUrl: row.news?.imageId ? fileUrl(row.news.imageId) : null,
+  imageUrl: row.imageId && fileUrl(row.imageId),
 });
 
 export async function listFeed({ db, member }: Call, query: FeedQuery) {
@@ -132,7 +133,7 @@ export async function listFeed({ db, member }: Call, query: FeedQuery) {
   return pinnedThenNewest.page(
     rows,
     query,
-    row => ({ pinned: row.pinned, at: row.at, id: row.id }),
+    ({ row }) => ({ pinned: row.pinned, at: new Date(row.at), id: row.id }),
     presentItem
   );
 }

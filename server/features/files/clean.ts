@@ -14,7 +14,7 @@ export interface CleanFile {
 
 const pictureTypes = ['image/jpeg', 'image/png', 'image/apng', 'image/webp', 'image/gif'];
 const MOST_PIXELS = 64_000_000;
-const FULL_EDGE = 2560;
+const FULL_EDGE = 2048;
 const THUMB_EDGE = 640;
 
 // Each picture is read once, so libvips' cache would only hold memory.

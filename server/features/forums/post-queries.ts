@@ -1,13 +1,14 @@
-import { and, eq, getTableColumns, gt } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
 import type { PageQuery } from '@domain/contract/fields';
 import type { Post } from '@domain/contract/forums';
 import { postAbilities } from '@domain/rules/forums';
 import type { Db } from '@server/platform/database/connection';
+import { isoText, jsonOf } from '@server/platform/database/json';
 import { byPosition, pageLimit } from '@server/platform/database/paging';
 import { arg, prepared, type RowOf } from '@server/platform/database/prepared';
 import { found } from '@server/platform/http/refusal';
 import type { Actor, Call } from '@server/platform/scope';
-import { presentPerson } from '../accounts/person';
+import { personColumns, presentPerson } from '../accounts/person';
 import { viewerArgs } from '../accounts/policy';
 import { users } from '../accounts/tables';
 import { visible } from './policy';
@@ -16,7 +17,14 @@ import { loadThread } from './thread-queries';
 
 const postRows = (db: Db) =>
   db
-    .select({ ...getTableColumns(posts), name: users.name, photoId: users.photoId })
+    .select({
+      row: jsonOf({
+        ...getTableColumns(posts),
+        createdAt: isoText(posts.createdAt),
+        editedAt: sql<string | null>`${isoText(posts.editedAt)}`,
+        author: jsonOf(personColumns(users)),
+      }),
+    })
     .from(posts)
     .innerJoin(threads, and(eq(threads.id, posts.threadId), visible(threads), visible(posts)))
     .innerJoin(users, eq(users.id, posts.authorId));
@@ -30,14 +38,14 @@ const selectPage = prepared(db =>
     .limit(pageLimit)
 );
 
-const presentPost = (viewer: Actor, row: RowOf<typeof selectPost>): Post => ({
+const presentPost = (viewer: Actor, { row }: RowOf<typeof selectPost>): Post => ({
   id: row.id,
   threadId: row.threadId,
   authorId: row.authorId,
-  author: presentPerson({ id: row.authorId, name: row.name, photoId: row.photoId }),
+  author: presentPerson(row.author),
   body: row.body,
-  createdAt: row.createdAt.toISOString(),
-  editedAt: row.editedAt?.toISOString() ?? null,
+  createdAt: row.createdAt,
+  editedAt: row.editedAt,
   isOpening: row.position === 0,
   hidden: row.hidden,
   deleted: row.deleted,
@@ -55,7 +63,7 @@ export async function listPosts(call: Call, threadId: string, query: PageQuery) 
   return byPosition.page(
     rows,
     query,
-    ({ position }) => ({ position }),
+    ({ row }) => ({ position: row.position }),
     row => presentPost(member, row)
   );
 }

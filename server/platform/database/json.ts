@@ -8,7 +8,7 @@ export const isoText = (instant: SQLWrapper) =>
   sql<string>`to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 /** JSON has no dates, so give each instant through `isoText`. */
-export function jsonOf<Fields extends Record<string, Column | SQL>>(fields: Fields) {
+export function jsonOf<Fields extends Record<string, Column | SQL | SQL.Aliased>>(fields: Fields) {
   const pairs = Object.entries(fields).map(
     ([name, value]) => sql`${sql.raw(`'${name}'`)}, ${value}`
   );
