@@ -89,6 +89,8 @@ test('when a session ends under a changed form, the next member sees nothing of 
   // The college's own login would otherwise remember the first member.
   await page.context().clearCookies();
   await logIn(page, 'linh');
+  await expect(title(page, 'Feed')).toBeVisible();
+  await page.goto('/expenses/new');
   await expect(field(page, 'Description')).toHaveValue('');
   await button(page, 'Back').click();
   await expect(title(page, 'Expenses')).toBeVisible();
