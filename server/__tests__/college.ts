@@ -104,13 +104,13 @@ export async function listen(server, member) {
   await new Promise((resolve, reject) => socket.on('connect', resolve).on('connect_error', reject));
 
   async function heard() {
-    // The adapter delivers each event after a query, so wait for those before the marker.
-    const { pool } = server.runtime.database;
-    await expect.poll(() => pool.totalCount - pool.idleCount).toBeLessThanOrEqual(1);
     const marked = new Promise(resolve => socket.once('marker', resolve));
     server.runtime.realtime.emit([member.id], 'marker');
     await marked;
     return events.filter(([name]) => name !== 'marker');
   }
+  // Events from just before the connection may still be on their way.
+  await heard();
+  events.length = 0;
   return { socket, events, heard };
 }

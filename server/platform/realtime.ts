@@ -8,6 +8,7 @@ import { Server, type Socket } from 'socket.io';
 import type { LiveEvent, LiveIds } from '@domain/contract/live';
 import { isStaff } from '@domain/rules/roles';
 import { poolForAdapter } from './database/adapter-pool';
+import { gatherHints, type Hint } from './hints';
 import type { Log } from './log';
 import type { Actor, Audience } from './scope';
 
@@ -43,6 +44,15 @@ export function createRealtime(pool: Pool, authenticate: Authenticate, log: Log)
     io.serverSideEmit('catch up');
   }
 
+  function deliver(batch: Hint[]) {
+    for (const { rooms, event, ids } of batch) io.local.to(rooms).emit(event, ids);
+  }
+  io.on('hints', deliver);
+  const hints = gatherHints(batch => {
+    io.serverSideEmit('hints', batch);
+    deliver(batch);
+  });
+
   async function admit(socket: Socket) {
     const { token } = socket.handshake.auth;
     const member =
@@ -63,28 +73,32 @@ export function createRealtime(pool: Pool, authenticate: Authenticate, log: Log)
 
   io.on('connection', socket => {
     const member = socket.data as Actor;
-    void socket.join([memberRoom(member.id), sessionRoom(member.sessionId)]);
+    void socket.join(['everyone', memberRoom(member.id), sessionRoom(member.sessionId)]);
     if (isStaff(member.role)) void socket.join('staff');
     socket.onAny(() => socket.disconnect(true));
     // A session that ended between the check and the join has missed its disconnection.
     void checkSession(socket);
   });
 
-  // To Socket.IO, an empty list of rooms means everyone.
   return {
     attach: (server: HttpServer, allows = (_request: IncomingMessage) => true) =>
       void io.attach(server, { allowRequest: (request, decide) => decide(null, allows(request)) }),
-    emit(audience: Audience, event: LiveEvent, ids: LiveIds = {}) {
-      if (audience === 'everyone') io.emit(event, ids);
-      else if (audience === 'staff') io.to('staff').emit(event, ids);
-      else if (audience.length) io.to(audience.map(memberRoom)).emit(event, ids);
-    },
+    emit: (audience: Audience, event: LiveEvent, ids: LiveIds = {}) =>
+      hints.add(Array.isArray(audience) ? audience.map(memberRoom) : [audience], event, ids),
     disconnect(sessionIds: string[]) {
-      if (sessionIds.length) io.in(sessionIds.map(sessionRoom)).disconnectSockets(true);
+      if (!sessionIds.length) return;
+      const ended = io.in(sessionIds.map(sessionRoom));
+      // The adapter would tell the other processes first, and meanwhile an event could get through.
+      ended.local.disconnectSockets(true);
+      ended.disconnectSockets(true);
     },
     catchEveryoneUp,
     checkSessions: () => Promise.all([...io.sockets.sockets.values()].map(checkSession)),
     /** Also closes the HTTP server, once its requests have finished. */
-    close: () => io.close().then(lent.close),
+    async close() {
+      await io.close();
+      hints.flush();
+      lent.close();
+    },
   };
 }

@@ -151,8 +151,9 @@ test('nobody else learns of an appointment', async ({
   admin,
 }) => {
   const colleagues = [staff, admin, await college.enrol({ role: 'counsellor' })];
+  const slot = await addSlot(counsellor, inHours(48));
   const { heard } = await listen(college, admin);
-  const appointment = await book(resident, await addSlot(counsellor, inHours(48)), 'Homesick');
+  const appointment = await book(resident, slot, 'Homesick');
   expect((await counsellor.call('GET /appointments/:id', { params: appointment })).note).toBe(
     'Homesick'
   );
@@ -166,10 +167,7 @@ test('nobody else learns of an appointment', async ({
     expect((await other.call('GET /queues/appointments')).items).toEqual([]);
     expect((await other.call('GET /manage/counts')).appointments).toBe(0);
   }
-  expect(await heard()).toEqual([
-    ['slots:updated', {}],
-    ['slots:updated', {}],
-  ]);
+  expect(await heard()).toEqual([['slots:updated', {}]]);
   expect(await college.db.select().from(auditEntries)).toEqual([]);
   expect(college.logLines.join()).not.toMatch(
     new RegExp(`Homesick|${resident.id}|${appointment.id}`)
