@@ -21,12 +21,11 @@ export function accountsInMemory() {
   }));
   const inbox: InboxItem[] = [];
   const pushTokens = new Map<string, string>();
-  const manageCounts: Record<string, number> = {};
 
   const handlers: MemoryHandlers = {
     'GET /health': () => ({ status: 'ok' }),
     'GET /college': () => college,
-    'GET /manage/counts': () => manageCounts,
+    'GET /manage/counts': () => ({}),
     'GET /manage/push': () => ({ isSetUp: true, outages: [] }),
     'DELETE /auth/session': ({ member }) =>
       pushTokens.forEach((owner, token) => owner === member.id && pushTokens.delete(token)),
@@ -48,5 +47,5 @@ export function accountsInMemory() {
       return { id, url: fileUrl(id), name: 'photo.jpg', mediaType: 'image/jpeg', size: 1 };
     },
   };
-  return { handlers, members, inbox, pushTokens, manageCounts };
+  return { handlers, members, inbox, pushTokens };
 }

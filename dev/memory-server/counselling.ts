@@ -1,12 +1,11 @@
 import type { Me } from '@domain/contract/accounts';
 import type { Appointment, AppointmentQuery, Slot } from '@domain/contract/counselling';
-import { MINUTE } from '@domain/rules/college-time';
-import { appointmentAbilities, slotJustTaken } from '@domain/rules/counselling';
+import { appointmentAbilities, slotJustTaken, slotTimes } from '@domain/rules/counselling';
 import { byId, MemoryRefusal, newId, pageOf, personOf, type MemoryHandlers } from './handlers';
 
 const present = (appointment: Omit<Appointment, 'can'>, member: Me): Appointment => ({
   ...appointment,
-  can: appointmentAbilities(member.id === appointment.counsellorId, appointment, new Date()),
+  can: appointmentAbilities(member, appointment, new Date()),
 });
 
 export function counsellingInMemory(): MemoryHandlers {
@@ -41,21 +40,19 @@ export function counsellingInMemory(): MemoryHandlers {
         query
       );
     },
-    'POST /slots': ({ member, body: { startsAt, count, breakMin, ...details } }) => {
+    'POST /slots': ({ member, body }) => {
       const id = newId();
-      for (let index = 0; index < count; index++) {
+      slotTimes(body).forEach(({ startsAt }, index) =>
         slots.push({
-          ...details,
+          ...body,
           id: index ? newId() : id,
           counsellorId: member.id,
           counsellor: personOf(member),
           state: 'open',
           can: { book: false },
-          startsAt: new Date(
-            +startsAt + index * (details.durationMin + breakMin) * MINUTE
-          ).toISOString(),
-        });
-      }
+          startsAt: startsAt.toISOString(),
+        })
+      );
       slots.sort((a, b) => a.startsAt.localeCompare(b.startsAt));
       return byId(slots, id);
     },

@@ -1,6 +1,6 @@
 import type { NewsInput, NewsItem } from '@domain/contract/news';
 import { fileUrl } from '@domain/rules/addresses';
-import { withMarks } from '@domain/rules/news';
+import { mayReadItem, withMarks } from '@domain/rules/news';
 import { isStaff } from '@domain/rules/roles';
 import { byId, newId, now, pageOf, personOf, removeById, type MemoryHandlers } from './handlers';
 
@@ -42,7 +42,10 @@ export function newsInMemory() {
       return applyChange(item, body);
     },
     'GET /news/:id': ({ member, params }) => ({
-      ...byId(items, params.id),
+      ...byId(
+        items.filter(item => mayReadItem(member, item)),
+        params.id
+      ),
       can: { edit: isStaff(member.role) },
     }),
     'PATCH /news/:id': ({ params, body }) => applyChange(byId(items, params.id), body),

@@ -4,6 +4,7 @@ import type { Me } from '@domain/contract/accounts';
 import type { AuditEntry } from '@domain/contract/audit';
 import type { Enrolment, RosterMember, User, UserQuery } from '@domain/contract/people';
 import { sharedDetails } from '@domain/rules/directory';
+import { accountAbilities } from '@domain/rules/people';
 import { isStaff } from '@domain/rules/roles';
 import { byId, newId, now, pageOf, personOf, type MemoryHandlers } from './handlers';
 
@@ -14,7 +15,7 @@ const userOf = ({ active = true, retired = false, hasSignedIn = true, ...account
   active,
   retired,
   hasSignedIn,
-  can: { edit: !retired, changeEmail: !retired && !hasSignedIn },
+  can: accountAbilities({ ...account, retired, hasSignedIn }),
 });
 
 function matches({ name, role, room, department, active }: User, { q, filter }: UserQuery) {

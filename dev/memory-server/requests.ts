@@ -3,7 +3,7 @@ import type { RequestChange, RequestFilter, ServiceRequest } from '@domain/contr
 import { fileUrl } from '@domain/rules/addresses';
 import { shiftDay } from '@domain/rules/college-time';
 import { sideOf } from '@domain/rules/queues';
-import { requestAbilities, requestMove, requestTitle } from '@domain/rules/requests';
+import { assigneeAfter, requestAbilities, requestMove, requestTitle } from '@domain/rules/requests';
 import { byId, newId, now, pageOf, personOf, type MemoryHandlers } from './handlers';
 import { mentions, newMatter, ownedBy, sidedCollection } from './queues';
 
@@ -24,19 +24,16 @@ export function requestsInMemory(members: Me[]) {
     return { ...item, can: requestAbilities(side, item.state) };
   }
 
-  function change(member: Me, id: string, { state, assigneeId, comment }: RequestChange) {
+  function change(member: Me, id: string, given: RequestChange) {
+    const { state, comment } = given;
     const { item } = find(member, id);
+    item.assigneeId = assigneeAfter(item, given, member.id);
+    item.assignee = item.assigneeId ? personOf(byId(members, item.assigneeId)) : null;
     const entry = () => ({ id: newId(), author: personOf(member), createdAt: now() });
     const move = state && requestMove(item.state, state);
     if (move) {
       item.timeline.push({ ...entry(), kind: 'change', body: `${member.name} ${move.deed}` });
       Object.assign(item, { state, resolvedAt: state === 'in_progress' ? null : now() });
-    }
-    if (assigneeId !== undefined) {
-      Object.assign(item, {
-        assigneeId,
-        assignee: assigneeId && personOf(byId(members, assigneeId)),
-      });
     }
     if (comment) item.timeline.push({ ...entry(), kind: 'comment', body: comment });
     item.version++;

@@ -71,7 +71,7 @@ export function safetyInMemory(members: Me[]) {
     'POST /roll-calls': ({ member, body }) => {
       const blank = { answer: null, note: '', answeredAt: null, markedBy: null, hasDevice: true };
       const entries = members
-        .filter(({ room }) => room)
+        .filter(({ role, room }) => role === 'resident' || room)
         .map(resident => ({ ...personOf(resident), room: resident.room, ...blank }));
       const started = {
         startedBy: personOf(member),

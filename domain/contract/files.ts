@@ -1,6 +1,7 @@
 // Uploaded pictures and PDFs.
 
 import { z } from 'zod';
+import { fileVariants } from '../rules/addresses';
 import { id } from './fields';
 import type { RouteTable } from './route';
 
@@ -24,7 +25,7 @@ export const fileRoutes = {
   'GET /files/:id': {
     summary: 'A file, for those who may read its record',
     access: 'member',
-    query: z.object({ size: z.enum(['full', 'thumb']).default('full') }),
+    query: z.object({ size: z.enum(fileVariants).default('full') }),
     produces: 'application/octet-stream',
   },
 } satisfies RouteTable;

@@ -2,10 +2,11 @@
 
 import { z } from 'zod';
 import { limits } from '../rules/limits';
+import { newsStatuses } from '../rules/news';
 import { flag, id, instant, page, pageQuery, person, text } from './fields';
 import type { RouteTable } from './route';
 
-const status = z.enum(['draft', 'published'], 'Choose draft or published');
+const status = z.enum(newsStatuses, 'Choose draft or published');
 export type NewsStatus = z.infer<typeof status>;
 
 const newsSummary = z.object({

@@ -1,7 +1,7 @@
 // The inbox, and the devices that pushes go to.
 
 import { z } from 'zod';
-import { notifyCategories } from '../rules/notifications';
+import { notifyCategories, pushPlatforms } from '../rules/notifications';
 import { id, instant, page, pageQuery, text } from './fields';
 import type { RouteTable } from './route';
 
@@ -19,7 +19,7 @@ export type InboxItem = z.infer<typeof notification>;
 
 const device = z.object({
   token: text(512, 'Give the device token'),
-  platform: z.enum(['ios', 'android']),
+  platform: z.enum(pushPlatforms),
 });
 export type PushDevice = z.infer<typeof device>;
 

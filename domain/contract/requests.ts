@@ -3,7 +3,7 @@
 import { z } from 'zod';
 import { limits } from '../rules/limits';
 import { requestCategories } from '../rules/queues';
-import { MOST_REQUEST_PHOTOS, requestStates } from '../rules/requests';
+import { MOST_REQUEST_PHOTOS, requestStates, timelineKinds } from '../rules/requests';
 import { day, flag, id, instant, optionalText, page, pageQuery, person, text } from './fields';
 import { queueQuery, seenVersion } from './queues';
 import type { RouteTable } from './route';
@@ -33,7 +33,7 @@ export type RequestSummary = z.infer<typeof requestSummary>;
 
 const timelineEntry = z.object({
   id,
-  kind: z.enum(['change', 'comment']),
+  kind: z.enum(timelineKinds),
   /** Null for what happened by itself. */
   author: person.nullable(),
   /** A comment's words, or a sentence that says what changed. */

@@ -10,4 +10,7 @@ export function splitRouteKey(key: string) {
 export const fillPath = (path: string, params: Record<string, string> = {}) =>
   path.replace(/:(\w+)/g, (_match, name: string) => encodeURIComponent(params[name] ?? ''));
 
+/** A file's address takes one of these as its `size`. */
+export const fileVariants = ['full', 'thumb'] as const;
+
 export const fileUrl = (fileId: string) => `${apiBase}/files/${fileId}`;

@@ -1,7 +1,8 @@
 // Who may read a support case, and the states that each side may put it in.
 
 import { DAY, type Instant } from './college-time';
-import { sideOf, type Side, type Viewer } from './queues';
+import { sideOf, type Side } from './queues';
+import type { Viewer } from './roles';
 
 export const caseStates = ['open', 'awaiting_member', 'resolved'] as const;
 export type CaseState = (typeof caseStates)[number];

@@ -1,6 +1,7 @@
 // How an expense claim moves, and who may move it.
 
-import { sideOf, type Side, type Viewer } from './queues';
+import { sideOf, type Side } from './queues';
+import type { Viewer } from './roles';
 
 export const expenseCategories = ['travel', 'supplies', 'event', 'other'] as const;
 export type ExpenseCategory = (typeof expenseCategories)[number];

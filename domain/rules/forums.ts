@@ -1,7 +1,6 @@
 // Who may see and do what in the forums.
 
-import type { Viewer } from './queues';
-import { isStaff } from './roles';
+import { isStaff, type Viewer } from './roles';
 
 interface Authored {
   authorId: string;

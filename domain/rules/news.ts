@@ -1,4 +1,11 @@
-// Which marks a news item may carry.
+// Who may read a news item, and which marks it may carry.
+
+import { isStaff, type Viewer } from './roles';
+
+export const newsStatuses = ['draft', 'published'] as const;
+
+export const mayReadItem = (viewer: Viewer, item: { status: (typeof newsStatuses)[number] }) =>
+  item.status === 'published' || isStaff(viewer.role);
 
 interface Marks {
   isAnnouncement: boolean;

@@ -1,4 +1,4 @@
-// The categories that members can turn pushes on and off by.
+// The categories that members can turn pushes on and off by, and the phones that take them.
 
 export const notifyCategories = [
   'announcements',
@@ -10,6 +10,8 @@ export const notifyCategories = [
 
 export type NotifyCategory = (typeof notifyCategories)[number];
 export type NotifyPrefs = Record<NotifyCategory, boolean>;
+
+export const pushPlatforms = ['ios', 'android'] as const;
 
 export const allCategoriesOn: NotifyPrefs = {
   announcements: true,

@@ -1,11 +1,6 @@
 // What requests, cases and expenses share: each has a member on one side and staff on the other.
 
-import { isStaff, type Role } from './roles';
-
-export interface Viewer {
-  id: string;
-  role: Role;
-}
+import { isStaff, type Viewer } from './roles';
 
 export type Side = 'member' | 'staff';
 

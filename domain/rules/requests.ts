@@ -7,6 +7,8 @@ import { excerptOf } from './text';
 export const requestStates = ['submitted', 'in_progress', 'resolved', 'closed'] as const;
 export type RequestState = (typeof requestStates)[number];
 
+export const timelineKinds = ['change', 'comment'] as const;
+
 export const MOST_REQUEST_PHOTOS = 3;
 export const REOPEN_WITHIN = 7 * DAY;
 
@@ -25,6 +27,18 @@ const moves: { from: RequestState; to: RequestState; by: Side[]; deed: string }[
 
 export const requestMove = (from: RequestState, to: RequestState) =>
   moves.find(move => move.from === from && move.to === to);
+
+interface Work {
+  state: RequestState;
+  assigneeId: string | null;
+}
+
+/** Whoever starts work that nobody has been given takes it on. */
+export function assigneeAfter(before: Work, change: Partial<Work>, actorId: string) {
+  const starts = before.state === 'submitted' && change.state === 'in_progress';
+  const { assigneeId = before.assigneeId ?? (starts ? actorId : null) } = change;
+  return assigneeId;
+}
 
 export const closingTime = (resolvedAt: Instant) => +new Date(resolvedAt) + REOPEN_WITHIN;
 

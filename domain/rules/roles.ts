@@ -3,6 +3,11 @@
 export const roles = ['resident', 'staff', 'counsellor', 'admin'] as const;
 export type Role = (typeof roles)[number];
 
+export interface Viewer {
+  id: string;
+  role: Role;
+}
+
 export const roleNames: Record<Role, string> = {
   resident: 'Resident',
   staff: 'Staff',

@@ -77,6 +77,15 @@ test.for(readdirSync(fixtureFolder))('%s opens whole after the migrations', asyn
         await Promise.all(items.map(params => member.call(`${key}/:id`, { params })));
     }
   }
+  const [{ roll_call_id: id, user_id: memberId, room }] = rows.roll_call_entries.filter(
+    entry => entry.room
+  );
+  const q = `${room} ${rows.users.find(user => user.id === memberId).name}`;
+  const staff = await signIn('staff@college.example');
+  expect(
+    (await staff.call('GET /roll-calls/:id/entries', { params: { id }, query: { q } })).items
+  ).toMatchObject([{ id: memberId }]);
+
   expect(rows.files.length).toBeGreaterThan(5);
   for (const file of rows.files) {
     const uploader = await signIn(rows.users.find(({ id }) => id === file.uploader_id).email);

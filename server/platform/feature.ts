@@ -4,7 +4,7 @@ import type { SQL } from 'drizzle-orm';
 import type { Role } from '@domain/rules/roles';
 import type { Route } from './http/handlers';
 import type { Job } from './jobs';
-import type { Call, Tx } from './scope';
+import type { Call, SystemTx } from './scope';
 
 interface Standing {
   role: Role;
@@ -22,8 +22,8 @@ export interface Feature {
   jobs?: Job[];
   /** For each kind of record that holds files: may this member read that record? */
   fileReaders?: Record<string, (call: Call, recordId: string) => Promise<boolean>>;
-  /** Counting subqueries for Manage. They may use the arguments `memberId` and `now`. */
-  manageCounts?: Record<string, SQL>;
+  /** The figures beside the parts of Manage, made with `countOf`. All staff get all of them. */
+  manageCounts?: Record<string, SQL<number>>;
   /** Runs in the transaction that deactivates or restores a member, or changes their role. */
-  onStandingChange?: (tx: Tx, change: StandingChange) => Promise<void>;
+  onStandingChange?: (tx: SystemTx, change: StandingChange) => Promise<void>;
 }

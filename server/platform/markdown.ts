@@ -1,6 +1,6 @@
 // The words of a Markdown text, for excerpts and search.
 
-import { runInNewContext } from 'node:vm';
+import { createContext, Script } from 'node:vm';
 import { decode } from 'html-entities';
 import type { MarkedToken, Token } from 'marked';
 import { readMarkdown, tooIntricate } from '@domain/rules/markdown';
@@ -26,14 +26,14 @@ const join = (tokens: Token[]) =>
     .map(token => (inlineTypes.has(token.type) ? wordsOf(token) : ` ${wordsOf(token)} `))
     .join('');
 
+const context = createContext({ readMarkdown, markdown: '' });
+const reading = new Script('readMarkdown(markdown)');
+
 /** The reader's own limits can't interrupt a regular expression that backtracks. */
 function readInTime(markdown: string): Token[] | null {
   try {
-    return runInNewContext(
-      'read()',
-      { read: () => readMarkdown(markdown) },
-      { timeout: LONGEST_READ_MS }
-    );
+    context.markdown = markdown;
+    return reading.runInContext(context, { timeout: LONGEST_READ_MS });
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code === 'ERR_SCRIPT_EXECUTION_TIMEOUT') return null;
     throw error;

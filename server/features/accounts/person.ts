@@ -1,22 +1,26 @@
 // A member as others see them beside a post, a request or a sign-up.
 
-import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import { eq, type Column, type SQL } from 'drizzle-orm';
 import type { Person } from '@domain/contract/fields';
-import { fileUrl } from '@domain/rules/addresses';
+import { arg, only, prepared } from '@server/platform/database/prepared';
+import { jsonOf, lookUp } from '@server/platform/database/presented';
+import type { Scope } from '@server/platform/scope';
+import { urlOfFile } from '../files/urls';
+import { users } from './tables';
 
-type PersonField = 'id' | 'name' | 'photoId';
+export const personFields = { id: users.id, name: users.name, photoUrl: urlOfFile(users.photoId) };
 
-/** Takes `users` or an alias of it. */
-export const personColumns = <Table extends Record<PersonField, AnyPgColumn>>(
-  table: Table
-): Pick<Table, PersonField> => ({ id: table.id, name: table.name, photoId: table.photoId });
+export const personOf = <MemberId extends Column>(memberId: MemberId) =>
+  lookUp(jsonOf(personFields), users, eq(users.id, memberId)) as SQL<
+    MemberId['_']['notNull'] extends true ? Person : Person | null
+  >;
 
-export const presentPerson = (row: {
-  id: string;
-  name: string;
-  photoId: string | null;
-}): Person => ({
-  id: row.id,
-  name: row.name,
-  photoUrl: row.photoId && fileUrl(row.photoId),
-});
+const selectName = prepared(db =>
+  db
+    .select({ name: users.name })
+    .from(users)
+    .where(eq(users.id, arg('id')))
+);
+
+export const nameOf = async (scope: Scope, id: string) =>
+  only(await selectName(scope, { id })).name;

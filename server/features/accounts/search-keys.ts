@@ -25,7 +25,7 @@ export const memberKeys = sql`array_to_tsvector(${sql.join(
 
 const nameStart = sql`'n' || word || ':*'`;
 // One or two letters would start nearly everyone's role or department.
-const detail = sql`'|d' || word || case when length(word) > 2 then ':*' else '' end`;
+const detail = sql`'d' || word || case when length(word) > 2 then ':*' else '' end`;
 const slip = sql`'|s' || array_to_string(slips_of(array[word]), '|s')`;
 
 const privateTerms = {
@@ -36,12 +36,13 @@ const privateTerms = {
 
 /** The queries for what was typed, from the closest kind of match to the loosest. */
 export function memberQueries(searcher: Searcher) {
-  const asSpelt = sql`${nameStart} || ${detail} || ${privateTerms[searcher]}`;
+  const asSpelt = sql`${nameStart} || '|' || ${detail} || ${privateTerms[searcher]}`;
   const roomTag = searcher === 'resident' ? sql`'w'` : sql`'r'`;
   const spacedRoom = sql`(${roomTag} || array_to_string(${typedWords}, ''))::tsquery`;
   return {
     wholeNames: forEveryWord(sql`'n' || word`),
     startedNames: forEveryWord(nameStart),
+    details: forEveryWord(detail),
     asSpelt: forEveryWord(asSpelt),
     loosely: sql`(select ${forEveryWord(sql`${asSpelt} || ${slip}`)} || ${spacedRoom})`,
   };

@@ -6,7 +6,8 @@ import type { Session } from '@domain/contract/accounts';
 import { DAY, HOUR, MINUTE } from '@domain/rules/college-time';
 import type { Role } from '@domain/rules/roles';
 import type { Db } from '@server/platform/database/connection';
-import { arg, prepared } from '@server/platform/database/prepared';
+import { anyOf, arg, callTime } from '@server/platform/database/prepared';
+import { presented } from '@server/platform/database/presented';
 import type { Job } from '@server/platform/jobs';
 import type { Authenticate } from '@server/platform/realtime';
 import type { Actor, Scope, SystemTx } from '@server/platform/scope';
@@ -17,24 +18,23 @@ import { sessions, users } from './tables';
 // Longer than the summer break, and renewed by use.
 const LIFETIME = 120 * DAY;
 
-const selectLiveSessions = prepared(db =>
-  db
-    .select({
-      id: users.id,
-      name: users.name,
-      role: users.role,
-      sessionId: sessions.id,
-      digest: sessions.tokenDigest,
-      needsRenewal: sql<boolean>`${sessions.expiresAt} < ${arg('renewBefore')}`,
-    })
+const sessionFields = {
+  id: users.id,
+  name: users.name,
+  role: users.role,
+  sessionId: sessions.id,
+  digest: sessions.tokenDigest,
+  needsRenewal: sql<boolean>`${sessions.expiresAt} < ${arg('renewBefore')}`,
+};
+
+const selectLiveSessions = presented(sessionFields, select =>
+  select
     .from(sessions)
     .innerJoin(
       users,
       and(eq(users.id, sessions.userId), eq(users.role, sessions.role), users.active)
     )
-    .where(
-      and(sql`${sessions.tokenDigest} = any(${arg('digests')})`, gt(sessions.expiresAt, arg('now')))
-    )
+    .where(and(eq(sessions.tokenDigest, anyOf('digests')), gt(sessions.expiresAt, callTime)))
 );
 
 /** Checks every token against the database. Those that arrive together share one query. */
@@ -43,7 +43,7 @@ export function createAuthenticator(db: Db, clock: () => Date): Authenticate {
     const now = clock();
     const expiresAt = new Date(+now + LIFETIME);
     const renewBefore = new Date(+expiresAt - DAY);
-    const rows = await selectLiveSessions(db, { digests, now, renewBefore });
+    const rows = await selectLiveSessions({ db, now }, { digests, renewBefore });
     const due = rows.filter(row => row.needsRenewal).map(row => row.sessionId);
     if (due.length) await db.update(sessions).set({ expiresAt }).where(inArray(sessions.id, due));
     const byDigest = new Map(rows.map(row => [row.digest, row]));

@@ -1,8 +1,8 @@
 // Who is on staff, for the features that give them work.
 
-import { sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { isStaff } from '@domain/rules/roles';
-import { arg, prepared } from '@server/platform/database/prepared';
+import { anyOf, prepared } from '@server/platform/database/prepared';
 import type { StandingChange } from '@server/platform/feature';
 import type { SystemTx } from '@server/platform/scope';
 import { users } from './tables';
@@ -16,9 +16,9 @@ const lockStaff = prepared(db =>
   db
     .select({ id: users.id, name: users.name })
     .from(users)
-    .where(sql`${users.id} = any(${arg('ids')}) and ${onStaff}`)
+    .where(and(eq(users.id, anyOf('ids')), onStaff))
     .for('share')
 );
 
 /** Those of these members who are on staff. None of them can leave it until the commit. */
-export const holdStaff = ({ db }: SystemTx, ids: string[]) => lockStaff(db, { ids });
+export const holdStaff = (tx: SystemTx, ids: string[]) => lockStaff(tx, { ids });

@@ -1,4 +1,4 @@
-import { getTableColumns, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
@@ -60,10 +60,6 @@ export const users = pgTable(
     check('users_retired_inactive', sql`${table.retiredAt} is null or not ${table.active}`),
   ]
 );
-
-const { searchKeys: _onlyForSearch, ...accountColumns } = getTableColumns(users);
-export { accountColumns };
-export type Account = Pick<typeof users.$inferSelect, keyof typeof accountColumns>;
 
 /** A column that names a member. Members are deactivated, never deleted. */
 export const memberId = () => uuid().references(() => users.id);

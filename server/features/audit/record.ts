@@ -1,27 +1,23 @@
 // The trail of staff actions. Admins read it, so counselling and cases never go in.
 
-import { arg, prepared } from '@server/platform/database/prepared';
+import { args, callerId, callTime, prepared } from '@server/platform/database/prepared';
 import type { SystemTx } from '@server/platform/scope';
 import { auditEntries } from './tables';
 
 const insertEntry = prepared(db =>
-  db.insert(auditEntries).values({
-    actorId: arg('actorId'),
-    action: arg('action'),
-    recordId: arg('recordId'),
-    summary: arg('summary'),
-    at: arg('now'),
-  })
+  db
+    .insert(auditEntries)
+    .values({ ...args('action', 'recordId', 'summary'), actorId: callerId, at: callTime })
 );
 
 /** `action` reads like 'news.published'; `summary` says it in words, without the actor. */
 export async function audit(
-  { db, member, now }: SystemTx,
+  tx: SystemTx,
   action: `${string}.${string}`,
   recordId: string | null,
   summary: string
 ) {
-  await insertEntry(db, { actorId: member?.id, action, recordId, summary, now });
+  await insertEntry(tx, { action, recordId, summary });
 }
 
 /** For an action that its summary's verb names: 'place' and 'Added' make 'place.added'. */

@@ -2,11 +2,11 @@ import { eq } from 'drizzle-orm';
 import type { CaseChange, CaseInput, CaseReply } from '@domain/contract/cases';
 import { maySetCaseTo, stateAfterReply, type CaseState } from '@domain/rules/cases';
 import type { Side } from '@domain/rules/queues';
-import { arg, args, only, prepared } from '@server/platform/database/prepared';
+import { arg, args, callerId, callTime, only, prepared } from '@server/platform/database/prepared';
 import { forbidden } from '@server/platform/http/refusal';
 import type { Audience, Tx } from '@server/platform/scope';
 import { refuseIfOvertaken } from '../queues/policy';
-import { withSide } from './queries';
+import { withSide } from './policy';
 import { changeReaders, checkReaders, promptTime } from './readers';
 import { caseMessages, cases } from './tables';
 import {
@@ -30,9 +30,9 @@ const insertCase = prepared(db =>
     .insert(cases)
     .values({
       ...args('userId', 'subject', 'readerIds', 'promptAt'),
-      createdAt: arg('now'),
-      updatedAt: arg('now'),
-      waitingSince: arg('now'),
+      createdAt: callTime,
+      updatedAt: callTime,
+      waitingSince: callTime,
     })
     .returning()
 );
@@ -40,7 +40,7 @@ const insertCase = prepared(db =>
 const insertMessage = prepared(db =>
   db
     .insert(caseMessages)
-    .values(args('caseId', 'authorId', 'body', 'createdAt'))
+    .values({ ...args('caseId', 'body'), authorId: callerId, createdAt: callTime })
     .returning({ id: caseMessages.id })
 );
 
@@ -62,14 +62,14 @@ const updateCase = prepared(db =>
     .where(eq(cases.id, arg('id')))
 );
 
-const addMessage = async ({ db, member, now }: Tx, caseId: string, body: string) =>
-  only(await insertMessage(db, { caseId, body, authorId: member.id, createdAt: now })).id;
+const addMessage = async (tx: Tx, caseId: string, body: string) =>
+  only(await insertMessage(tx, { caseId, body })).id;
 
 export async function openCase(tx: Tx, { subject, body, ...input }: CaseInput) {
-  const { db, member, now } = tx;
+  const { member } = tx;
   const readerIds = await checkReaders(tx, input.readerIds);
   const record = only(
-    await insertCase(db, { userId: member.id, subject, readerIds, promptAt: promptTime(tx), now })
+    await insertCase(tx, { userId: member.id, subject, readerIds, promptAt: promptTime(tx) })
   );
   const messageId = await addMessage(tx, record.id, body);
   const readers = readerIds ?? 'staff';
@@ -81,7 +81,7 @@ export async function openCase(tx: Tx, { subject, body, ...input }: CaseInput) {
 
 /** A member who is asking for help is never turned back because staff wrote first. */
 async function holdCase(tx: Tx, id: string, seenVersion?: number) {
-  const record = withSide(tx, await lockCase(tx.db, { id }));
+  const record = withSide(tx, await lockCase(tx, { id }));
   if (record.side === 'staff') refuseIfOvertaken(tx, record, seenVersion);
   return record;
 }
@@ -96,7 +96,7 @@ async function advance(
   const { member, now } = tx;
   const lastChange = `${member.name} ${deed}`;
   const unanswered = record.side === 'member' && state === 'open';
-  await updateCase(tx.db, {
+  await updateCase(tx, {
     ...record,
     state,
     waitingSince: state === record.state ? record.waitingSince : now,

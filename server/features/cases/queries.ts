@@ -1,25 +1,23 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
-import type { CaseFilter, CaseMessage, CaseSummary, SupportCase } from '@domain/contract/cases';
-import type { PageQuery, SearchQuery } from '@domain/contract/fields';
-import { caseAbilities, caseSideOf, readersPrompt } from '@domain/rules/cases';
-import type { Db } from '@server/platform/database/connection';
-import { newestFirst, pageLimit } from '@server/platform/database/paging';
-import { arg, prepared, type RowOf } from '@server/platform/database/prepared';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { CaseFilter, CaseMessage, SupportCase } from '@domain/contract/cases';
+import type { Person } from '@domain/contract/fields';
+import { caseAbilities, readersPrompt } from '@domain/rules/cases';
+import { ascending, descending, paged } from '@server/platform/database/paging';
+import { arg, callerId } from '@server/platform/database/prepared';
+import { countOf, jsonOf, presented } from '@server/platform/database/presented';
 import type { Call } from '@server/platform/scope';
-import { personColumns, presentPerson } from '../accounts/person';
+import { personFields, personOf } from '../accounts/person';
 import { onStaff } from '../accounts/staff';
 import { users } from '../accounts/tables';
-import { linesOf, personJson, type PersonRow } from '../queues/lines';
-import { sidedBy } from '../queues/policy';
+import { linesOf } from '../queues/lines';
 import { createQueue, notMine, type View } from '../queues/queue';
+import { readable, withSide } from './policy';
 import { caseMessages, cases } from './tables';
 
-export const withSide = sidedBy(caseSideOf, 'case');
-
-const summaryColumns = {
+const summaryFields = {
   id: cases.id,
   userId: cases.userId,
-  member: personColumns(users),
+  member: personOf(cases.userId),
   subject: cases.subject,
   state: cases.state,
   readerIds: cases.readerIds,
@@ -27,98 +25,71 @@ const summaryColumns = {
   updatedAt: cases.updatedAt,
   waitingSince: cases.waitingSince,
 };
-const itsMember = eq(users.id, cases.userId);
 
-const summaries = (db: Db) =>
-  db.select(summaryColumns).from(cases).innerJoin(users, itsMember).limit(pageLimit);
+const messageFields = {
+  id: caseMessages.id,
+  authorId: caseMessages.authorId,
+  author: personOf(caseMessages.authorId),
+  body: caseMessages.body,
+  createdAt: caseMessages.createdAt,
+};
 
-const selectMine = prepared(db =>
-  summaries(db)
-    .where(and(eq(cases.userId, arg('memberId')), newestFirst.after(cases.updatedAt, cases.id)))
-    .orderBy(desc(cases.updatedAt), desc(cases.id))
+const itsMessages = eq(caseMessages.caseId, cases.id);
+
+const caseFields = {
+  ...summaryFields,
+  version: cases.version,
+  promptAt: cases.promptAt,
+  messages: linesOf(messageFields, caseMessages, itsMessages),
+  readers: sql<Person[] | null>`(select json_agg(${jsonOf(personFields)} order by ${users.name})
+    from ${users} where ${users.id} = any(${cases.readerIds}) and ${onStaff})`,
+};
+
+const selectCase = presented(caseFields, select =>
+  select.from(cases).where(eq(cases.id, arg('id')))
 );
 
-const selectCase = prepared(db =>
-  db
-    .select({
-      ...summaryColumns,
-      version: cases.version,
-      promptAt: cases.promptAt,
-      messages: linesOf<{ author: PersonRow }>(caseMessages, eq(caseMessages.caseId, cases.id)),
-      named: sql<PersonRow[] | null>`(select json_agg(${personJson} order by ${users.name})
-        from ${users} where ${users.id} = any(${cases.readerIds}) and ${onStaff})`,
-    })
-    .from(cases)
-    .innerJoin(users, itsMember)
-    .where(eq(cases.id, arg('id')))
+const selectMessage = presented(
+  { userId: cases.userId, readerIds: cases.readerIds, message: jsonOf(messageFields) },
+  select =>
+    select
+      .from(caseMessages)
+      .innerJoin(cases, itsMessages)
+      .where(eq(caseMessages.id, arg('id')))
 );
-
-const selectMessage = prepared(db =>
-  db
-    .select({
-      userId: cases.userId,
-      readerIds: cases.readerIds,
-      author: personColumns(users),
-      body: caseMessages.body,
-      createdAt: caseMessages.createdAt,
-    })
-    .from(caseMessages)
-    .innerJoin(cases, eq(cases.id, caseMessages.caseId))
-    .innerJoin(users, eq(users.id, caseMessages.authorId))
-    .where(eq(caseMessages.id, arg('id')))
-);
-
-const presentSummary = (row: RowOf<typeof selectMine>): CaseSummary => ({
-  ...row,
-  member: presentPerson(row.member),
-  createdAt: row.createdAt.toISOString(),
-  updatedAt: row.updatedAt.toISOString(),
-  waitingSince: row.waitingSince.toISOString(),
-});
-
-const authorship = (author: PersonRow) => ({ authorId: author.id, author: presentPerson(author) });
 
 export async function loadCase(call: Call, id: string): Promise<SupportCase> {
-  const { side, promptAt, named, ...row } = withSide(call, await selectCase(call.db, { id }));
-  const readers = row.readerIds && (named ?? []).map(presentPerson);
+  const { side, promptAt, ...record } = withSide(call, await selectCase(call, { id }));
+  const readers = record.readerIds && (record.readers ?? []);
   return {
-    ...presentSummary(row),
-    version: row.version,
-    messages: row.messages.map(message => ({ ...message, ...authorship(message.author) })),
+    ...record,
     readers,
     readersPrompt: side === 'member' ? readersPrompt(readers, promptAt, call.now) : null,
-    can: caseAbilities(side, row.state),
+    can: caseAbilities(side, record.state),
   };
 }
 
-export async function loadMessage(call: Call, id: string): Promise<CaseMessage> {
-  const { author, body, createdAt } = withSide(call, await selectMessage(call.db, { id }));
-  return { id, ...authorship(author), body, createdAt: createdAt.toISOString() };
-}
+export const loadMessage = async (call: Call, id: string): Promise<CaseMessage> =>
+  withSide(call, await selectMessage(call, { id })).message;
 
-export async function listMyCases({ db, member }: Call, query: PageQuery) {
-  const rows = await selectMine(db, { memberId: member.id, ...newestFirst.args(query) });
-  return newestFirst.page(rows, query, row => ({ at: row.updatedAt, id: row.id }), presentSummary);
-}
-
-const readable = sql`(${cases.readerIds} is null or ${arg('memberId')} = any(${cases.readerIds}))`;
-const by = 'waitingSince';
-
-const views: Record<CaseFilter, View<typeof by>> = {
-  unresolved: { where: sql`${cases.state} <> 'resolved'`, by },
-  open: { where: sql`${cases.state} = 'open'`, by },
-  awaiting_member: { where: sql`${cases.state} = 'awaiting_member'`, by },
-  resolved: { where: sql`${cases.state} = 'resolved'`, by, latestFirst: true },
-};
-
-const queue = createQueue(cases, views, (db, where, order) =>
-  summaries(db)
-    .where(and(readable, where))
-    .orderBy(...order)
+export const listMyCases = paged(
+  summaryFields,
+  descending({ at: cases.updatedAt, id: cases.id }),
+  (select, after) => select.from(cases).where(and(eq(cases.userId, callerId), after))
 );
 
-export const listCaseQueue = (call: Call, query: SearchQuery & { filter: CaseFilter }) =>
-  queue(call, query, presentSummary);
+const viewOf = (where: SQL, direction = ascending) => ({
+  where: and(readable, where),
+  order: direction({ at: cases.waitingSince, id: cases.id }),
+});
 
-export const openCaseCount = sql`select count(*) from ${cases}
-  where ${and(views.open.where, readable, notMine(cases))}`;
+const views: Record<CaseFilter, View> = {
+  unresolved: viewOf(sql`${cases.state} <> 'resolved'`),
+  open: viewOf(sql`${cases.state} = 'open'`),
+  awaiting_member: viewOf(sql`${cases.state} = 'awaiting_member'`),
+  resolved: viewOf(sql`${cases.state} = 'resolved'`, descending),
+};
+
+export const listCaseQueue = createQueue(summaryFields, cases, views);
+
+export const openCaseCount = countOf(cases, and(views.open.where, notMine(cases)));

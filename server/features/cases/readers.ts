@@ -1,6 +1,6 @@
 // Limiting a case to named staff, and prompting its member when that leaves them unanswered.
 
-import { and, arrayContains, eq, isNotNull, lte, not, notInArray } from 'drizzle-orm';
+import { and, arrayContains, eq, isNotNull, lte, not } from 'drizzle-orm';
 import { PROMPT_AFTER } from '@domain/rules/cases';
 import { MINUTE } from '@domain/rules/college-time';
 import { only } from '@server/platform/database/prepared';
@@ -8,13 +8,20 @@ import type { StandingChange } from '@server/platform/feature';
 import { invalid } from '@server/platform/http/refusal';
 import type { Job } from '@server/platform/jobs';
 import { transact } from '@server/platform/runtime';
-import type { Scope, Tx } from '@server/platform/scope';
+import type { Scope, SystemTx, Tx } from '@server/platform/scope';
 import { holdStaff, leavesStaff } from '../accounts/staff';
 import { retract } from '../notifications/notify';
-import { notifications } from '../notifications/tables';
 import { stopFollowing } from '../queues/staff';
 import { cases } from './tables';
-import { firstToHear, hint, readersOf, tellMember, tellStaff, type Case } from './telling';
+import {
+  firstToHear,
+  hint,
+  readersOf,
+  repliersTo,
+  tellMember,
+  tellStaff,
+  type Case,
+} from './telling';
 
 export const promptTime = ({ now }: Scope) => new Date(+now + PROMPT_AFTER);
 
@@ -28,15 +35,6 @@ export async function checkReaders(tx: Tx, chosen: string[] | null) {
   return ids;
 }
 
-async function retractFromAllBut(tx: Tx, caseId: string, keepers: string[]) {
-  const others = await tx.db
-    .selectDistinct({ id: notifications.userId })
-    .from(notifications)
-    .where(and(eq(notifications.sourceId, caseId), notInArray(notifications.userId, keepers)));
-  const otherIds = others.map(({ id }) => id);
-  await retract(tx, [caseId], otherIds);
-}
-
 export async function changeReaders(tx: Tx, before: Case, chosen: string[] | null) {
   const readerIds = await checkReaders(tx, chosen);
   // New readers get their own two days to answer.
@@ -48,10 +46,11 @@ export async function changeReaders(tx: Tx, before: Case, chosen: string[] | nul
       .where(eq(cases.id, before.id))
       .returning()
   );
-  if (readerIds) await retractFromAllBut(tx, after.id, [after.userId, ...readerIds]);
+  if (readerIds) await retract(tx, [after.id], [after.userId, ...readerIds]);
 
   const [formerReaders, readers] = [await readersOf(tx, before), readerIds ?? ('staff' as const)];
-  const told = await firstToHear(tx, before, formerReaders);
+  // Being named is news even to someone who heard of the case when it was open to all staff.
+  const told = readerIds ? (before.readerIds ?? []) : await firstToHear(tx, before, formerReaders);
   const untold = (await firstToHear(tx, after, readers)).filter(id => !told.includes(id));
   await tellStaff(tx, untold, after, `${tx.member.name} shared a case with you`);
   // Clears it from the screens of those who have lost it, without naming it.
@@ -77,10 +76,24 @@ export const promptUnanswered: Job = {
     }),
 };
 
-export async function dropReader(tx: Tx, change: StandingChange) {
+/** An open case that only this member was answering is new work again. */
+async function handOver(tx: SystemTx, memberId: string) {
+  const answered = await tx.db
+    .select()
+    .from(cases)
+    .where(and(eq(cases.state, 'open'), arrayContains(cases.replierIds, [memberId])));
+  for (const record of answered) {
+    if (repliersTo(record).join() !== memberId) continue;
+    const next = await firstToHear(tx, record, await readersOf(tx, record));
+    await tellStaff(tx, next, record, 'A case needs someone else to answer it');
+  }
+  await stopFollowing(tx, cases, memberId);
+}
+
+export async function dropReader(tx: SystemTx, change: StandingChange) {
   if (!leavesStaff(change)) return;
   const { memberId } = change;
-  await stopFollowing(tx, cases, memberId);
+  await handOver(tx, memberId);
   const named = await tx.db
     .select()
     .from(cases)
@@ -88,9 +101,7 @@ export async function dropReader(tx: Tx, change: StandingChange) {
   for (const record of named) {
     const left = await holdStaff(tx, record.readerIds ?? []);
     if (record.state !== 'resolved' && left.every(({ id }) => id === memberId)) {
-      const title = 'Nobody on staff can read your case now. Choose new readers.';
-      // Not as the admin's act: the case may be that admin's own.
-      await tellMember({ ...tx, member: null }, record, title);
+      await tellMember(tx, record, 'Nobody on staff can read your case now. Choose new readers.');
     }
     tx.emit([record.userId], 'cases:updated', { caseId: record.id });
   }

@@ -28,11 +28,7 @@ export const tellMember = (tx: SystemTx, record: Case, title: string) =>
   notify(tx, [record.userId], noticeOf(record, title));
 
 export const tellStaff = (tx: SystemTx, staffIds: string[], record: Case, title: string) =>
-  notify(
-    tx,
-    staffIds.filter(id => id !== tx.member?.id),
-    noticeOf(record, title, '/manage')
-  );
+  notify(tx, staffIds, noticeOf(record, title, '/manage'));
 
 export function hint(
   tx: SystemTx,

@@ -7,10 +7,10 @@ import {
   MOST_FUTURE_BOOKINGS,
   slotJustTaken,
 } from '@domain/rules/counselling';
-import { arg, only, prepared } from '@server/platform/database/prepared';
+import { arg, args, callerId, callTime, only, prepared } from '@server/platform/database/prepared';
 import { conflict, found } from '@server/platform/http/refusal';
 import type { Tx } from '@server/platform/scope';
-import { hintParties, tell } from './notices';
+import { hintParties, tell } from './telling';
 import { isBooked, isOpen } from './queries';
 import { lockCaller } from './slots';
 import { appointments, slots } from './tables';
@@ -19,9 +19,7 @@ const selectFutureBookings = prepared(db =>
   db
     .select()
     .from(appointments)
-    .where(
-      and(eq(appointments.userId, arg('userId')), isBooked, gt(appointments.startsAt, arg('now')))
-    )
+    .where(and(eq(appointments.userId, callerId), isBooked, gt(appointments.startsAt, callTime)))
 );
 
 const takeSlot = prepared(db =>
@@ -42,39 +40,31 @@ const selectSlot = prepared(db =>
 const insertAppointment = prepared(db =>
   db
     .insert(appointments)
-    .values({
-      slotId: arg('id'),
-      userId: arg('userId'),
-      counsellorId: arg('counsellorId'),
-      startsAt: arg('startsAt'),
-      endsAt: arg('endsAt'),
-      note: arg('note'),
-    })
+    .values({ ...args('slotId', 'counsellorId', 'startsAt', 'endsAt', 'note'), userId: callerId })
     .returning()
 );
 
 export async function book(tx: Tx, { slotId, note }: Booking) {
-  const { db, now } = tx;
-  const userId = tx.member.id;
   await lockCaller(tx);
-  const held = await selectFutureBookings(db, { userId, now });
+  const held = await selectFutureBookings(tx);
   const repeated = held.find(appointment => appointment.slotId === slotId);
   if (repeated) return repeated.id;
 
   // A refusal below gives the slot back.
-  const [slot] = await takeSlot(db, { slotId });
+  const [slot] = await takeSlot(tx, { slotId });
   if (!slot) {
-    found(await selectSlot(db, { slotId }), 'slot');
+    found(await selectSlot(tx, { slotId }), 'slot');
     throw conflict('slot_taken', slotJustTaken);
   }
-  if (slot.startsAt <= now) throw conflict('slot_passed', 'That time has passed');
-  if (slot.counsellorId === userId) throw conflict('own_slot', "You can't book your own slot");
+  if (slot.startsAt <= tx.now) throw conflict('slot_passed', 'That time has passed');
+  if (slot.counsellorId === tx.member.id)
+    throw conflict('own_slot', "You can't book your own slot");
   if (held.length >= MOST_FUTURE_BOOKINGS) throw conflict('booking_limit', bookingLimitReached);
   if (held.some(other => other.startsAt < slot.endsAt && slot.startsAt < other.endsAt)) {
     throw conflict('clash', 'You already have an appointment at that time');
   }
 
-  const appointment = only(await insertAppointment(db, { ...slot, userId, note: note || null }));
+  const appointment = only(await insertAppointment(tx, { ...slot, slotId, note: note || null }));
   await tell(tx, 'counsellorId', appointment, 'New appointment');
   hintParties(tx, appointment);
   tx.emit('everyone', 'slots:updated');

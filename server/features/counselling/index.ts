@@ -4,7 +4,7 @@ import { counsellingRoutes } from '@domain/contract/counselling';
 import type { Feature } from '@server/platform/feature';
 import { implement } from '@server/platform/http/handlers';
 import { book } from './booking';
-import { remindOfAppointments } from './notices';
+import { remindOfAppointments } from './telling';
 import { changeAppointment, freeFutureAppointments } from './outcomes';
 import {
   countBookedWithMe,

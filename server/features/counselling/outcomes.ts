@@ -4,15 +4,16 @@ import { and, eq, gt, ne } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import {
   appointmentAbilities,
+  isItsCounsellor,
+  knowsOf,
   tooLateToCancel,
   type AppointmentState,
 } from '@domain/rules/counselling';
-import { arg, prepared } from '@server/platform/database/prepared';
+import { arg, args, prepared } from '@server/platform/database/prepared';
 import type { StandingChange } from '@server/platform/feature';
 import { conflict, forbidden, found } from '@server/platform/http/refusal';
 import type { SystemTx, Tx } from '@server/platform/scope';
-import { hintParties, tell } from './notices';
-import { isItsCounsellor, visibleTo } from './policy';
+import { hintParties, tell } from './telling';
 import { isBooked } from './queries';
 import { setSlotState } from './slots';
 import { appointments, slots, type AppointmentRow } from './tables';
@@ -28,14 +29,14 @@ const selectLocked = prepared(db =>
 const save = prepared(db =>
   db
     .update(appointments)
-    .set({ state: arg('state'), note: arg('note') })
+    .set(args('state', 'note'))
     .where(eq(appointments.id, arg('id')))
 );
 
 /** A counsellor's cancellation closes the slot, and a member's reopens it. The note goes either way. */
 async function cancel(tx: SystemTx, appointment: AppointmentRow, byCounsellor: boolean) {
-  await save(tx.db, { id: appointment.id, state: 'cancelled', note: null });
-  await setSlotState(tx.db, { id: appointment.slotId, state: byCounsellor ? 'closed' : 'open' });
+  await save(tx, { id: appointment.id, state: 'cancelled', note: null });
+  await setSlotState(tx, { id: appointment.slotId, state: byCounsellor ? 'closed' : 'open' });
   if (byCounsellor) await tell(tx, 'userId', appointment, 'Your appointment was cancelled');
   else await tell(tx, 'counsellorId', appointment, 'An appointment was cancelled');
   hintParties(tx, appointment);
@@ -43,19 +44,19 @@ async function cancel(tx: SystemTx, appointment: AppointmentRow, byCounsellor: b
 }
 
 export async function changeAppointment(tx: Tx, id: string, state: AppointmentState) {
-  const rows = await selectLocked(tx.db, { id });
-  const appointment = found(rows.filter(visibleTo(tx.member)), 'appointment');
+  const known = (await selectLocked(tx, { id })).filter(row => knowsOf(tx.member, row));
+  const appointment = found(known, 'appointment');
   const asCounsellor = isItsCounsellor(tx.member, appointment);
   if (!asCounsellor && state !== 'cancelled')
     throw forbidden('Only the counsellor can record that');
   if (state === appointment.state) return id;
 
-  const can = appointmentAbilities(asCounsellor, appointment, tx.now);
+  const can = appointmentAbilities(tx.member, appointment, tx.now);
   if (state === 'cancelled' && appointment.state === 'booked') {
     if (!can.cancel) throw conflict('too_late', tooLateToCancel);
     await cancel(tx, appointment, asCounsellor);
   } else if (can.mark && (state === 'attended' || state === 'no_show')) {
-    await save(tx.db, { ...appointment, state });
+    await save(tx, { ...appointment, state });
     hintParties(tx, appointment);
   } else {
     throw conflict('settled', 'This appointment is already over or cancelled');
@@ -64,11 +65,9 @@ export async function changeAppointment(tx: Tx, id: string, state: AppointmentSt
 }
 
 export async function freeFutureAppointments(
-  adminTx: Tx,
+  tx: SystemTx,
   { memberId, before, after }: StandingChange
 ) {
-  // As nobody's act: an admin who was booked with this counsellor must be told like anyone else.
-  const tx = { ...adminTx, member: null };
   async function cancelAll(party: PgColumn) {
     const booked = await tx.db
       .select()

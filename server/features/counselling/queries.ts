@@ -1,130 +1,105 @@
-import { and, desc, eq, gt, not, or, sql } from 'drizzle-orm';
-import { alias, type PgColumn } from 'drizzle-orm/pg-core';
+import { and, eq, gt, not, or, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Appointment, AppointmentQuery, Slot, SlotQuery } from '@domain/contract/counselling';
-import { appointmentAbilities } from '@domain/rules/counselling';
-import type { Db } from '@server/platform/database/connection';
-import { newestFirst, oldestFirst, pageLimit } from '@server/platform/database/paging';
-import { arg, only, prepared, type RowOf } from '@server/platform/database/prepared';
+import { appointmentAbilities, knowsOf } from '@domain/rules/counselling';
+import { ascending, descending, mapPage, paged } from '@server/platform/database/paging';
+import { arg, callerId, callTime, only } from '@server/platform/database/prepared';
+import {
+  countOf,
+  presented,
+  type Presented,
+  type Select,
+} from '@server/platform/database/presented';
 import { found } from '@server/platform/http/refusal';
 import type { Call } from '@server/platform/scope';
-import { personColumns, presentPerson } from '../accounts/person';
-import { users } from '../accounts/tables';
-import { isItsCounsellor, visibleTo } from './policy';
+import { personOf } from '../accounts/person';
 import { appointments, slots } from './tables';
 
 // Literals, so that a prepared plan can use the partial indexes.
 export const isOpen = sql`${slots.state} = 'open'`;
 export const isBooked = sql`${appointments.state} = 'booked'`;
 
-const counsellors = alias(users, 'counsellors');
-const meetingColumns = {
+const meetingFields = {
   counsellorId: slots.counsellorId,
-  counsellor: personColumns(counsellors),
+  counsellor: personOf(slots.counsellorId),
   startsAt: slots.startsAt,
   durationMin: sql<number>`(date_part('epoch', ${slots.endsAt} - ${slots.startsAt}) / 60)::int`,
   location: slots.location,
 };
 
-const fromSlots = (db: Db) =>
-  db
-    .select({ id: slots.id, state: slots.state, ...meetingColumns })
-    .from(slots)
-    .innerJoin(counsellors, eq(counsellors.id, slots.counsellorId));
+const slotFields = { id: slots.id, state: slots.state, ...meetingFields };
 
-const selectSlot = prepared(db => fromSlots(db).where(eq(slots.id, arg('id'))));
-
-const selectOpenSlots = prepared(db =>
-  fromSlots(db)
-    .where(
-      and(
-        isOpen,
-        gt(slots.startsAt, arg('now')),
-        sql`(${slots.counsellorId} = ${arg('counsellorId')}) is not false`,
-        oldestFirst.after(slots.startsAt, slots.id)
-      )
-    )
-    .orderBy(slots.startsAt, slots.id)
-    .limit(pageLimit)
+const selectSlot = presented(slotFields, select =>
+  select.from(slots).where(eq(slots.id, arg('id')))
 );
 
-const keyOf = (row: { startsAt: Date; id: string }) => ({ at: row.startsAt, id: row.id });
+const pageOfSlots = paged(
+  slotFields,
+  ascending({ at: slots.startsAt, id: slots.id }),
+  (select, after) => {
+    const withAnyGiven = sql`(${slots.counsellorId} = ${arg('counsellorId')}) is not false`;
+    return select.from(slots).where(and(isOpen, gt(slots.startsAt, callTime), withAnyGiven, after));
+  }
+);
 
-const presentSlot = ({ member }: Call, row: RowOf<typeof selectSlot>): Slot => ({
-  ...row,
-  counsellor: presentPerson(row.counsellor),
-  startsAt: row.startsAt.toISOString(),
-  can: { book: row.state === 'open' && row.counsellorId !== member.id },
+const presentSlot = ({ member }: Call, slot: Presented<typeof slotFields>): Slot => ({
+  can: { book: slot.state === 'open' && slot.counsellorId !== member.id },
+  ...slot,
 });
 
 export const loadSlot = async (call: Call, id: string) =>
-  presentSlot(call, only(await selectSlot(call.db, { id })));
+  presentSlot(call, only(await selectSlot(call, { id })));
 
 export async function listSlots(call: Call, query: SlotQuery) {
-  const rows = await selectOpenSlots(call.db, {
-    now: call.now,
-    counsellorId: query.counsellorId,
-    ...oldestFirst.args(query),
-  });
-  return oldestFirst.page(rows, query, keyOf, row => presentSlot(call, row));
+  const page = await pageOfSlots(call, { counsellorId: undefined, ...query });
+  return mapPage(page, slot => presentSlot(call, slot));
 }
 
-function fromAppointments(db: Db) {
-  const { id, slotId, userId, note, state } = appointments;
-  return db
-    .select({ id, slotId, userId, note, state, member: personColumns(users), ...meetingColumns })
-    .from(appointments)
-    .innerJoin(slots, eq(slots.id, slotId))
-    .innerJoin(users, eq(users.id, userId))
-    .innerJoin(counsellors, eq(counsellors.id, appointments.counsellorId));
-}
+const appointmentFields = {
+  id: appointments.id,
+  slotId: appointments.slotId,
+  userId: appointments.userId,
+  member: personOf(appointments.userId),
+  note: appointments.note,
+  state: appointments.state,
+  ...meetingFields,
+};
 
-const selectAppointment = prepared(db =>
-  fromAppointments(db).where(eq(appointments.id, arg('id')))
+const fromAppointments = (select: Select) =>
+  select.from(appointments).innerJoin(slots, eq(slots.id, appointments.slotId));
+
+const selectAppointment = presented(appointmentFields, select =>
+  fromAppointments(select).where(eq(appointments.id, arg('id')))
 );
 
-const present = ({ member, now }: Call, row: RowOf<typeof selectAppointment>): Appointment => ({
-  ...row,
-  member: presentPerson(row.member),
-  counsellor: presentPerson(row.counsellor),
-  startsAt: row.startsAt.toISOString(),
-  can: appointmentAbilities(isItsCounsellor(member, row), row, now),
-});
+const presentKnown = ({ member, now }: Call, rows: Presented<typeof appointmentFields>[]) =>
+  rows
+    .filter(row => knowsOf(member, row))
+    .map((row): Appointment => ({ can: appointmentAbilities(member, row, now), ...row }));
 
-export async function loadAppointment(call: Call, id: string) {
-  const rows = await selectAppointment(call.db, { id });
-  return present(call, found(rows.filter(visibleTo(call.member)), 'appointment'));
-}
+export const loadAppointment = async (call: Call, id: string) =>
+  found(presentKnown(call, await selectAppointment(call, { id })), 'appointment');
 
 /** Lists the appointments in which the caller is this party. */
 function listAs(party: PgColumn) {
-  const { id, startsAt } = appointments;
-  const mine = eq(party, arg('memberId'));
-  const selectBooked = prepared(db =>
-    fromAppointments(db)
-      .where(and(mine, isBooked, oldestFirst.after(startsAt, id)))
-      .orderBy(startsAt, id)
-      .limit(pageLimit)
+  const byStart = { at: appointments.startsAt, id: appointments.id };
+  const mine = eq(party, callerId);
+  const pageOfBooked = paged(appointmentFields, ascending(byStart), (select, after) =>
+    fromAppointments(select).where(and(mine, isBooked, after))
   );
-  const selectLatest = prepared(db =>
-    fromAppointments(db)
-      .where(and(mine, or(arg('all'), not(isBooked)), newestFirst.after(startsAt, id)))
-      .orderBy(desc(startsAt), desc(id))
-      .limit(pageLimit)
+  const pageOfLatest = paged(appointmentFields, descending(byStart), (select, after) =>
+    fromAppointments(select).where(and(mine, or(sql`${arg('view')} = 'all'`, not(isBooked)), after))
   );
   return async (call: Call, query: AppointmentQuery) => {
-    const [select, order] =
-      query.view === 'booked' ? [selectBooked, oldestFirst] : [selectLatest, newestFirst];
-    const rows = await select(call.db, {
-      memberId: call.member.id,
-      all: query.view === 'all',
-      ...order.args(query),
-    });
-    return order.page(rows.filter(visibleTo(call.member)), query, keyOf, row => present(call, row));
+    const page = await (query.view === 'booked' ? pageOfBooked : pageOfLatest)(call, query);
+    return { ...page, items: presentKnown(call, page.items) };
   };
 }
 
 export const listMyAppointments = listAs(appointments.userId);
 export const listBookingsWithMe = listAs(appointments.counsellorId);
 
-export const countBookedWithMe = sql`select count(*) from ${appointments}
-  where ${and(eq(appointments.counsellorId, arg('memberId')), isBooked, gt(appointments.startsAt, arg('now')))}`;
+export const countBookedWithMe = countOf(
+  appointments,
+  and(eq(appointments.counsellorId, callerId), isBooked, gt(appointments.startsAt, callTime))
+);

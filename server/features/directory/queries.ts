@@ -2,48 +2,37 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { DirectoryQuery, ProfileCard } from '@domain/contract/directory';
 import { sharedDetails } from '@domain/rules/directory';
 import { isStaff } from '@domain/rules/roles';
-import { arg, prepared, type RowOf } from '@server/platform/database/prepared';
+import { mapPage } from '@server/platform/database/paging';
+import { arg } from '@server/platform/database/prepared';
+import { presented, type Presented } from '@server/platform/database/presented';
 import { found } from '@server/platform/http/refusal';
-import type { Actor, Call } from '@server/platform/scope';
-import { personColumns, presentPerson } from '../accounts/person';
-import { inDirectory, viewerArgs } from '../accounts/policy';
+import type { Call } from '@server/platform/scope';
+import { inDirectory } from '../accounts/policy';
+import { accountFields } from '../accounts/queries';
 import { memberFinder, memberGroup } from '../accounts/search';
 import { users } from '../accounts/tables';
 
-const cardColumns = {
-  ...personColumns(users),
-  role: users.role,
-  department: users.department,
-  email: users.email,
-  showEmail: users.showEmail,
-  room: users.room,
-  directoryVisible: users.directoryVisible,
-};
+const cardFields = { ...accountFields, showEmail: users.showEmail };
 
 const listed = and(inDirectory, sql`${arg('filter')} in ('all', ${memberGroup})`);
 
-const findAsResident = memberFinder('resident', cardColumns, listed);
-const findAsStaff = memberFinder('staff', cardColumns, listed);
+const findAsResident = memberFinder('resident', cardFields, listed);
+const findAsStaff = memberFinder('staff', cardFields, listed);
 
-const selectCard = prepared(db =>
-  db
-    .select(cardColumns)
-    .from(users)
-    .where(and(eq(users.id, arg('id')), inDirectory))
+const selectCard = presented(cardFields, select =>
+  select.from(users).where(and(eq(users.id, arg('id')), inDirectory))
 );
 
-const presentCard = (viewer: Actor, row: RowOf<typeof selectCard>): ProfileCard => ({
-  ...presentPerson(row),
-  ...sharedDetails(viewer.role, row),
-  role: row.role,
-  department: row.department,
-  directoryVisible: row.directoryVisible,
-});
+function present({ member }: Call, account: Presented<typeof cardFields>): ProfileCard {
+  const { id, name, photoUrl, role, department, directoryVisible } = account;
+  const { email, room } = sharedDetails(member.role, account);
+  return { id, name, photoUrl, role, department, directoryVisible, email, room };
+}
 
-export const loadCard = async ({ db, member }: Call, id: string) =>
-  presentCard(member, found(await selectCard(db, { id, ...viewerArgs(member) }), 'person'));
+export const loadCard = async (call: Call, id: string) =>
+  present(call, found(await selectCard(call, { id }), 'person'));
 
-export function searchDirectory({ db, member }: Call, query: DirectoryQuery) {
-  const find = isStaff(member.role) ? findAsStaff : findAsResident;
-  return find(db, { ...query, ...viewerArgs(member) }, row => presentCard(member, row));
+export async function searchDirectory(call: Call, query: DirectoryQuery) {
+  const find = isStaff(call.member.role) ? findAsStaff : findAsResident;
+  return mapPage(await find(call, query), account => present(call, account));
 }

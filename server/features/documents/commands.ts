@@ -52,7 +52,7 @@ export async function createDocument(tx: Tx, input: DocumentInput) {
 }
 
 export async function changeDocument(tx: Tx, id: string, change: Partial<DocumentInput>) {
-  const before = found(await lockDocument(tx.db, { id }), 'document');
+  const before = found(await lockDocument(tx, { id }), 'document');
   const { title = before.title, section } = change;
   const replaced = withContent(before, change).version > before.version;
   const content = replaced && (await replaceContent(tx, id, before, change));

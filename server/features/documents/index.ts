@@ -1,7 +1,7 @@
 // The college's documents: PDFs and rich-text pages.
 
-import { sql } from 'drizzle-orm';
 import { documentRoutes } from '@domain/contract/documents';
+import { countOf } from '@server/platform/database/presented';
 import type { Feature } from '@server/platform/feature';
 import { implement } from '@server/platform/http/handlers';
 import { changeDocument, createDocument, deleteDocument } from './commands';
@@ -19,5 +19,5 @@ export const documentsFeature: Feature = {
     'DELETE /documents/:id': call => call.write(tx => deleteDocument(tx, call.params.id)),
   }),
   fileReaders: { document: async () => true },
-  manageCounts: { documents: sql`select count(*) from ${documents}` },
+  manageCounts: { documents: countOf(documents) },
 };

@@ -1,85 +1,55 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
-import type { CollegeDocument, DocumentQuery, DocumentSummary } from '@domain/contract/documents';
-import { fileUrl } from '@domain/rules/addresses';
+import { and, eq, sql } from 'drizzle-orm';
+import type { CollegeDocument, DocumentQuery } from '@domain/contract/documents';
 import { documentSections } from '@domain/rules/documents';
 import { isStaff } from '@domain/rules/roles';
-import type { Db } from '@server/platform/database/connection';
-import { bestFirst, pageLimit } from '@server/platform/database/paging';
-import { arg, prepared, type RowOf } from '@server/platform/database/prepared';
+import { ascending, paged } from '@server/platform/database/paging';
+import { anyOf, arg } from '@server/platform/database/prepared';
+import { lookUp, presented } from '@server/platform/database/presented';
 import { forEveryWord } from '@server/platform/database/search';
 import { found } from '@server/platform/http/refusal';
 import type { Call } from '@server/platform/scope';
 import { files } from '../files/tables';
+import { urlOfFile } from '../files/urls';
 import { documents } from './tables';
 
-const { sortTitle } = documents;
+const itsFile = eq(files.id, documents.fileId);
 
-const summaryColumns = {
+const summaryFields = {
   id: documents.id,
   section: documents.section,
   title: documents.title,
   fileId: documents.fileId,
-  fileName: files.name,
-  fileSize: files.size,
+  fileUrl: urlOfFile(documents.fileId),
+  fileName: lookUp(files.name, files, itsFile),
+  fileSize: lookUp(files.size, files, itsFile),
   version: documents.version,
   updatedAt: documents.updatedAt,
 };
 
-const selectDocument = prepared(db =>
-  db
-    .select({ ...summaryColumns, body: documents.body })
-    .from(documents)
-    .leftJoin(files, eq(files.id, documents.fileId))
-    .where(eq(documents.id, arg('id')))
+const selectDocument = presented({ ...summaryFields, body: documents.body }, select =>
+  select.from(documents).where(eq(documents.id, arg('id')))
 );
 
-const listing = (db: Db, rank: SQL<number>, ...conditions: SQL[]) =>
-  db
-    .select({ ...summaryColumns, sortTitle, rank })
-    .from(documents)
-    .leftJoin(files, eq(files.id, documents.fileId))
-    .where(and(sql`${documents.section} = any(${arg('sections')})`, ...conditions))
-    .limit(pageLimit);
+const inSections = eq(documents.section, anyOf('sections'));
+const byTitle = { name: documents.sortTitle, id: documents.id };
+const typed = forEveryWord(sql`word || ':*'`);
+const rank = sql`(not ${documents.titleKeys} @@ ${typed})::int`;
 
-const selectAll = prepared(db =>
-  listing(db, sql`0`, bestFirst.afterName(sortTitle, documents.id)).orderBy(sortTitle, documents.id)
+const pageOfAll = paged(summaryFields, ascending(byTitle), (select, after) =>
+  select.from(documents).where(and(inSections, after))
 );
 
-const selectMatches = prepared(db => {
-  const typed = forEveryWord(sql`word || ':*'`);
-  const rank = sql<number>`(not ${documents.titleKeys} @@ ${typed})::int`;
-  const matches = sql`${documents.searchKeys} @@ ${typed}`;
-  return listing(db, rank, matches, bestFirst.after(rank, sortTitle, documents.id)).orderBy(
-    rank,
-    sortTitle,
-    documents.id
-  );
+const pageOfMatches = paged(summaryFields, ascending({ rank, ...byTitle }), (select, after) =>
+  select.from(documents).where(and(inSections, sql`${documents.searchKeys} @@ ${typed}`, after))
+);
+
+export const loadDocument = async (call: Call, id: string): Promise<CollegeDocument> => ({
+  ...found(await selectDocument(call, { id }), 'document'),
+  can: { edit: isStaff(call.member.role) },
 });
 
-const presentSummary = (row: Omit<RowOf<typeof selectDocument>, 'body'>): DocumentSummary => ({
-  id: row.id,
-  section: row.section,
-  title: row.title,
-  fileId: row.fileId,
-  fileUrl: row.fileId && fileUrl(row.fileId),
-  fileName: row.fileName,
-  fileSize: row.fileSize,
-  version: row.version,
-  updatedAt: row.updatedAt.toISOString(),
-});
-
-export async function loadDocument({ db, member }: Call, id: string): Promise<CollegeDocument> {
-  const row = found(await selectDocument(db, { id }), 'document');
-  return { ...presentSummary(row), body: row.body, can: { edit: isStaff(member.role) } };
-}
-
-export async function listDocuments({ db }: Call, query: DocumentQuery) {
-  const { q, section: sections = documentSections } = query;
-  const rows = await (q ? selectMatches : selectAll)(db, { q, sections, ...bestFirst.args(query) });
-  return bestFirst.page(
-    rows,
-    query,
-    row => ({ rank: row.rank, name: row.sortTitle, id: row.id }),
-    presentSummary
-  );
-}
+export const listDocuments = (call: Call, query: DocumentQuery) =>
+  (query.q ? pageOfMatches : pageOfAll)(call, {
+    sections: query.section ?? documentSections,
+    ...query,
+  });

@@ -12,7 +12,7 @@ async function record(tx: Tx, verb: string, rows: (typeof contacts.$inferSelect)
   return id;
 }
 
-export const addContact = async (tx: Tx, input: ContactInput) =>
+export const createContact = async (tx: Tx, input: ContactInput) =>
   record(tx, 'Added', await tx.db.insert(contacts).values(input).returning());
 
 export const changeContact = async (tx: Tx, id: string, input: ContactInput) =>
@@ -22,5 +22,5 @@ export const changeContact = async (tx: Tx, id: string, input: ContactInput) =>
     await tx.db.update(contacts).set(input).where(eq(contacts.id, id)).returning()
   );
 
-export const removeContact = async (tx: Tx, id: string) =>
+export const deleteContact = async (tx: Tx, id: string) =>
   record(tx, 'Removed', await tx.db.delete(contacts).where(eq(contacts.id, id)).returning());

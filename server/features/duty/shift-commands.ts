@@ -5,7 +5,7 @@ import { counted } from '@domain/rules/text';
 import { only } from '@server/platform/database/prepared';
 import type { StandingChange } from '@server/platform/feature';
 import { found, invalid } from '@server/platform/http/refusal';
-import type { Tx } from '@server/platform/scope';
+import type { SystemTx, Tx } from '@server/platform/scope';
 import { checkedSpan, weeklySpans } from '@server/platform/spans';
 import { holdStaff, leavesStaff } from '../accounts/staff';
 import { audit } from '../audit/record';
@@ -20,7 +20,7 @@ async function checkShift(tx: Tx, shift: ShiftFields) {
   return person.name;
 }
 
-export async function addShifts(
+export async function createShifts(
   tx: Tx,
   { repeatUntil, ...first }: ShiftFields & { repeatUntil?: string }
 ) {
@@ -52,7 +52,7 @@ export async function changeShift(tx: Tx, id: string, change: Partial<ShiftField
   return id;
 }
 
-export async function removeShifts(tx: Tx, id: string, scope: 'one' | 'following') {
+export async function deleteShifts(tx: Tx, id: string, scope: 'one' | 'following') {
   const { seriesId, startsAt } = await lockShift(tx, id);
   const which =
     scope === 'following' && seriesId
@@ -64,7 +64,7 @@ export async function removeShifts(tx: Tx, id: string, scope: 'one' | 'following
 }
 
 /** Nobody should be sent to someone who has left the staff. */
-export async function clearLeaversShifts(tx: Tx, change: StandingChange) {
+export async function clearLeaversShifts(tx: SystemTx, change: StandingChange) {
   if (!leavesStaff(change)) return;
   const { rowCount } = await tx.db
     .delete(shifts)

@@ -8,15 +8,31 @@ import { dayIn } from '@domain/rules/college-time';
 import { hasPassed } from '@domain/rules/events';
 import { counted } from '@domain/rules/text';
 import { onBreach } from '@server/platform/database/faults';
-import { only } from '@server/platform/database/prepared';
+import { arg, args, only, prepared } from '@server/platform/database/prepared';
 import { invalid } from '@server/platform/http/refusal';
 import type { Tx } from '@server/platform/scope';
 import { checkedSpan, repeatedAfter, weeklySpans } from '@server/platform/spans';
 import { auditVerb } from '../audit/record';
 import { loadPlace } from '../places/queries';
 import { isHeld } from './queries';
-import { lockEvent, lockSeries, settleSeats, tell } from './seats';
+import { lockEvent, lockSeries, settleSeats } from './seats';
 import { events, signups, type EventRow } from './tables';
+import { tell } from './telling';
+
+const held = and(eq(signups.eventId, arg('id')), isHeld);
+
+const selectHolders = prepared(db => db.select({ id: signups.userId }).from(signups).where(held));
+const cancelEveryPlace = prepared(db => db.update(signups).set({ state: 'cancelled' }).where(held));
+
+const updateEvent = prepared(db =>
+  db
+    .update(events)
+    .set({
+      ...args('kind', 'title', 'description', 'startsAt', 'endsAt', 'allDay', 'placeId'),
+      ...args('needsSignup', 'capacity', 'status', 'revision'),
+    })
+    .where(eq(events.id, arg('id')))
+);
 
 const refuseUnknownPlace = onBreach('events_place_id_places_id_fk', () =>
   invalid('placeId', "That place isn't on the map")
@@ -54,26 +70,21 @@ function newsOf(before: EventRow, after: EventRow) {
   return changed.length ? `New ${changed.join(' and ')}` : null;
 }
 
-/** Also gives who held a place before the change. */
+/** Also gives the news, if there is any, and who held a place before it. */
 async function changeSession(tx: Tx, before: EventRow, change: Omit<EventChange, 'scope'>) {
-  const held = and(eq(signups.eventId, before.id), isHeld);
-  const holders = await tx.db.select({ userId: signups.userId }).from(signups).where(held);
-  if (change.needsSignup === false && holders.length) {
+  const changed = { ...before, ...change, revision: before.revision + 1 };
+  const after = { ...changed, ...checkedSpan(tx.college.timeZone, changed) };
+  const news = newsOf(before, after);
+  const endsSignup = change.needsSignup === false;
+  const holders = news || endsSignup ? await selectHolders(tx, before) : [];
+  if (endsSignup && holders.length) {
     throw invalid('needsSignup', 'People have signed up already. Remove them first.');
   }
-  const span = checkedSpan(tx.college.timeZone, { ...before, ...change });
-  const after = only(
-    await tx.db
-      .update(events)
-      .set({ ...change, ...span, revision: before.revision + 1 })
-      .where(eq(events.id, before.id))
-      .returning()
-      .catch(refuseUnknownPlace)
-  );
-  if (after.status === 'cancelled')
-    await tx.db.update(signups).set({ state: 'cancelled' }).where(held);
-  await settleSeats(tx, after);
-  return { after, userIds: holders.map(({ userId }) => userId) };
+  await updateEvent(tx, after).catch(refuseUnknownPlace);
+  const isCancelled = after.status === 'cancelled';
+  if (isCancelled) await cancelEveryPlace(tx, after);
+  if (isCancelled || after.waitlistCount) await settleSeats(tx, after);
+  return { after, news, userIds: holders.map(({ id }) => id) };
 }
 
 async function lockScope(tx: Tx, id: string, scope: EventChange['scope']) {
@@ -101,8 +112,7 @@ export async function changeEvent(
   for (const before of sessions) {
     const daysOn = daysBetween(dayIn(zone, first.startsAt), dayIn(zone, before.startsAt));
     const times = isMoved(first, span) && repeatedAfter(zone, span, daysOn);
-    const { after, userIds } = await changeSession(tx, before, { ...change, ...times });
-    const news = newsOf(before, after);
+    const { after, news, userIds } = await changeSession(tx, before, { ...change, ...times });
     const untold = userIds.filter(userId => !told.has(userId));
     const isHistory = [before, after].every(version => hasPassed(version.endsAt, tx.now));
     if (!news || !untold.length || isHistory) continue;

@@ -1,5 +1,4 @@
-import { and, count, eq, getTableColumns, gt, lt, lte, ne, sql, type SQL } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { and, eq, gt, lt, ne, sql, type SQL } from 'drizzle-orm';
 import type { CollegeEvent, EventQuery, Series, Signup } from '@domain/contract/events';
 import {
   eventAbilities,
@@ -7,132 +6,116 @@ import {
   signupProblem,
   type SignupState,
 } from '@domain/rules/events';
-import type { Db } from '@server/platform/database/connection';
-import { isoText, jsonOf } from '@server/platform/database/json';
-import { oldestFirst, pageLimit } from '@server/platform/database/paging';
-import { arg, only, prepared, type RowOf } from '@server/platform/database/prepared';
+import { ascending, cursorPart, mapPage, paged } from '@server/platform/database/paging';
+import { anyOf, arg, callerId, callTime, only } from '@server/platform/database/prepared';
+import {
+  countOf,
+  jsonOf,
+  lookUp,
+  presented,
+  type Presented,
+} from '@server/platform/database/presented';
 import { found } from '@server/platform/http/refusal';
 import type { Call } from '@server/platform/scope';
 import { places } from '../places/tables';
 import { events, signups } from './tables';
 
-const { revision: _revision, ...eventColumns } = getTableColumns(events);
-
 export const isHeld = ne(signups.state, sql`'cancelled'`);
 
-/** A sign-up's place on its waitlist. Only for a select with a join, where Drizzle names tables. */
-function waitlistPosition(db: Db) {
-  const ahead = alias(signups, 'ahead');
-  const counting = db
-    .select({ count: count() })
-    .from(ahead)
-    .where(
-      and(
-        eq(ahead.eventId, signups.eventId),
-        eq(ahead.state, 'waitlisted'),
-        lte(ahead.turn, signups.turn)
-      )
-    );
-  return sql<number | null>`case when ${signups.state} = 'waitlisted' then ${counting}::int end`;
-}
+const waitlistPosition = sql<number | null>`case when ${signups.state} = 'waitlisted' then (
+  select count(*)::int from ${signups} as ahead
+  where ahead.event_id = ${signups.eventId} and ahead.state = 'waitlisted' and ahead.turn <= ${signups.turn}
+) end`;
 
-export const signupColumns = (db: Db) => ({
+export const signupFields = {
   id: signups.id,
   eventId: signups.eventId,
   userId: signups.userId,
   state: signups.state,
-  position: waitlistPosition(db),
+  position: waitlistPosition,
   createdAt: signups.createdAt,
-});
+};
 
-const withMySignup = (db: Db) =>
-  db
-    .select({
-      event: jsonOf({
-        ...eventColumns,
-        startsAt: isoText(events.startsAt),
-        endsAt: isoText(events.endsAt),
-        placeName: sql<string | null>`${places.name}`,
-        mySignup: sql<CollegeEvent['mySignup']>`case when ${signups.id} is not null
-        then ${jsonOf({ state: signups.state })} end`,
-        myPosition: waitlistPosition(db),
-      }),
-    })
-    .from(events)
-    .leftJoin(places, eq(places.id, events.placeId))
-    .leftJoin(signups, and(eq(signups.eventId, events.id), eq(signups.userId, arg('memberId'))));
+const mySignup = and(eq(signups.eventId, events.id), eq(signups.userId, callerId));
+
+const eventFields = {
+  id: events.id,
+  kind: events.kind,
+  title: events.title,
+  description: events.description,
+  startsAt: events.startsAt,
+  endsAt: events.endsAt,
+  allDay: events.allDay,
+  placeId: events.placeId,
+  placeName: lookUp(places.name, places, eq(places.id, events.placeId)),
+  needsSignup: events.needsSignup,
+  capacity: events.capacity,
+  signedUpCount: events.signedUpCount,
+  waitlistCount: events.waitlistCount,
+  status: events.status,
+  seriesId: events.seriesId,
+  mySignup: lookUp(jsonOf({ state: signups.state }), signups, mySignup),
+  myPosition: lookUp(waitlistPosition, signups, and(sql`${events.waitlistCount} > 0`, mySignup)),
+};
 
 // Nothing that began before this can still be running, so the scan passes over the history.
 const earliestStart = sql`${arg('from')}::timestamptz - (select max(ends_at - starts_at) from ${events})`;
 
-const periodOf = (which: SQL) =>
-  prepared(db =>
-    withMySignup(db)
-      .where(
-        and(
-          which,
-          sql`(${events.startsAt}, ${events.id}) > (greatest(${arg('at')}, ${earliestStart}), ${arg('id')})`,
-          lt(events.startsAt, arg('to')),
-          gt(events.endsAt, arg('from'))
-        )
-      )
-      .orderBy(events.startsAt, events.id)
-      .limit(pageLimit)
-  );
-
-const selectByKind = periodOf(sql`${events.kind} = any(${arg('kinds')})`);
-const selectMine = periodOf(isHeld);
-const selectEvent = prepared(db => withMySignup(db).where(eq(events.id, arg('id'))));
-const selectSeries = prepared(db => withMySignup(db).where(eq(events.seriesId, arg('seriesId'))));
-
-const selectSignup = prepared(db =>
-  db
-    .select(signupColumns(db))
-    .from(signups)
-    .innerJoin(events, eq(events.id, signups.eventId))
-    .where(eq(signups.id, arg('id')))
+const restOfPeriod = and(
+  sql`(${events.startsAt}, ${events.id}) > (greatest(${cursorPart('at')}, ${earliestStart}), ${cursorPart('id')})`,
+  lt(events.startsAt, arg('to')),
+  gt(events.endsAt, arg('from'))
 );
 
-const present = ({ member, now }: Call, { event }: RowOf<typeof selectEvent>): CollegeEvent =>
-  Object.assign(event, { can: eventAbilities(member.role, event, event.mySignup, now) });
-
-export async function loadEvent(call: Call, id: string) {
-  return present(
-    call,
-    found(await selectEvent(call.db, { id, memberId: call.member.id }), 'event')
+const pageWhere = (which: SQL) =>
+  paged(eventFields, ascending({ at: events.startsAt, id: events.id }), select =>
+    select.from(events).where(and(which, restOfPeriod))
   );
-}
+
+const pageOfKinds = pageWhere(eq(events.kind, anyOf('kinds')));
+const pageOfMine = pageWhere(sql`exists (select from ${signups} where ${and(mySignup, isHeld)})`);
+
+const selectEvent = presented(eventFields, select =>
+  select.from(events).where(eq(events.id, arg('id')))
+);
+
+const selectSeries = presented(eventFields, select =>
+  select.from(events).where(eq(events.seriesId, arg('seriesId')))
+);
+
+const selectSignup = presented(signupFields, select =>
+  select.from(signups).where(eq(signups.id, arg('id')))
+);
+
+const present = ({ member, now }: Call, event: Presented<typeof eventFields>): CollegeEvent => ({
+  can: eventAbilities(member.role, event, event.mySignup, now),
+  ...event,
+});
+
+export const loadEvent = async (call: Call, id: string) =>
+  present(call, found(await selectEvent(call, { id }), 'event'));
 
 export async function listEvents(call: Call, query: EventQuery) {
-  const { filter, from = call.now, to = 'infinity' } = query;
-  const rows = await (filter === 'mine' ? selectMine : selectByKind)(call.db, {
-    from,
-    to,
-    kinds: kindsShownBy[filter],
-    memberId: call.member.id,
-    ...oldestFirst.args(query),
-  });
-  return oldestFirst.page(
-    rows,
-    query,
-    ({ event }) => ({ at: new Date(event.startsAt), id: event.id }),
-    row => present(call, row)
-  );
+  const { filter, cursor, limit, from = call.now, to = 'infinity' } = query;
+  const pageOf = filter === 'mine' ? pageOfMine : pageOfKinds;
+  const page = await pageOf(call, { cursor, limit, from, to, kinds: kindsShownBy[filter] });
+  return mapPage(page, event => present(call, event));
 }
 
 export async function loadSeries(call: Call, eventId: string): Promise<Series> {
   const { seriesId } = await loadEvent(call, eventId);
-  const sessions = await selectSeries(call.db, { seriesId, memberId: call.member.id });
-  const open = sessions.filter(({ event }) => !signupProblem(event, call.now));
+  const sessions = await selectSeries(call, { seriesId });
+  const open = sessions.filter(session => !signupProblem(session, call.now));
   const mine = (state: SignupState) =>
-    open.filter(({ event }) => event.mySignup?.state === state).length;
+    open.filter(({ mySignup }) => mySignup?.state === state).length;
   return { remaining: open.length, confirmed: mine('confirmed'), waitlisted: mine('waitlisted') };
 }
 
-export async function loadSignup({ db }: Call, id: string): Promise<Signup> {
-  const row = only(await selectSignup(db, { id }));
-  return { ...row, createdAt: row.createdAt.toISOString() };
-}
+export const loadSignup = async (call: Call, id: string): Promise<Signup> =>
+  only(await selectSignup(call, { id }));
 
-export const countThisWeek = sql`select count(*) from ${events} where ${events.status} = 'scheduled'
-  and ${events.startsAt} between ${arg('now')} and ${arg('now')}::timestamptz + interval '7 days'`;
+export const countThisWeek = countOf(
+  events,
+  sql`${events.status} = 'scheduled'
+    and ${events.startsAt} between ${callTime} and ${callTime}::timestamptz + interval '7 days'`
+);

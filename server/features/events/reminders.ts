@@ -7,8 +7,9 @@ import type { Job } from '@server/platform/jobs';
 import { transact } from '@server/platform/runtime';
 import type { SystemTx } from '@server/platform/scope';
 import { loadPlace } from '../places/queries';
-import { lockEvents, tell } from './seats';
+import { lockEvents } from './seats';
 import { events, signups } from './tables';
+import { tell } from './telling';
 
 async function remind(tx: SystemTx) {
   const soon = and(

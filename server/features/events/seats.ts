@@ -1,14 +1,15 @@
 // The statements that move seats. Each runs under its event's lock.
 
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
-import { signupProblem, startInWords, type SignupState } from '@domain/rules/events';
+import { signupProblem, type SignupState } from '@domain/rules/events';
 import type { Db } from '@server/platform/database/connection';
-import { arg, prepared } from '@server/platform/database/prepared';
+import { arg, callTime, prepared } from '@server/platform/database/prepared';
+import { countOf, named } from '@server/platform/database/presented';
 import { found } from '@server/platform/http/refusal';
 import type { SystemTx } from '@server/platform/scope';
 import { users } from '../accounts/tables';
-import { notify } from '../notifications/notify';
 import { events, signups, type EventRow } from './tables';
+import { tell } from './telling';
 
 /** In one order, so that two transactions never wait for each other. */
 const locking = (db: Db, which?: SQL) =>
@@ -16,8 +17,8 @@ const locking = (db: Db, which?: SQL) =>
 
 const selectLocked = prepared(db => locking(db, eq(events.id, arg('id'))));
 
-export const lockEvent = async ({ db }: SystemTx, id: string) =>
-  found(await selectLocked(db, { id }), 'event');
+export const lockEvent = async (tx: SystemTx, id: string) =>
+  found(await selectLocked(tx, { id }), 'event');
 
 export const lockEvents = ({ db }: SystemTx, which?: SQL) => locking(db, which);
 
@@ -51,14 +52,20 @@ export const takePlace = prepared(db => {
   );
   const event = db.$with('event').as(locking(db, eq(events.id, arg('eventId'))));
   const state = sql`case when ${event.signedUpCount} >= ${event.capacity} then 'waitlisted' else 'confirmed' end`;
+  const place = named({
+    id: sql`gen_random_uuid()`,
+    eventId: event.id,
+    userId: member.id,
+    state: sql`(${state})::signup_state`,
+    turn: sql`nextval('signups_turn_seq')`,
+    createdAt: sql`${callTime}::timestamptz`,
+    attended: sql`false`,
+    remindedOf: sql`null`,
+  });
   const signup = db.$with('signup').as(
     db
       .insert(signups)
-      // In the order of the table's columns.
-      .select(
-        sql`select gen_random_uuid(), ${event.id}, ${member.id}, (${state})::signup_state,
-          nextval('signups_turn_seq'), ${arg('now')}::timestamptz, false, null from ${member}, ${event}`
-      )
+      .select(db.select(place).from(member).crossJoin(event))
       .onConflictDoUpdate({
         target: [signups.userId, signups.eventId],
         set: {
@@ -91,11 +98,10 @@ export const takePlace = prepared(db => {
 
 const inState = (state: SignupState) =>
   and(eq(signups.eventId, arg('id')), eq(signups.state, state));
-const countOf = (state: SignupState) =>
-  sql`(select count(*) from ${signups} where ${inState(state)})`;
+const countIn = (state: SignupState) => countOf(signups, inState(state));
 
 const promote = prepared(db => {
-  const freeSeats = sql`greatest(0, ${arg('seats')} - ${countOf('confirmed')})`;
+  const freeSeats = sql`greatest(0, ${arg('seats')} - ${countIn('confirmed')})`;
   const first = sql`(select ${signups.id} from ${signups} where ${inState('waitlisted')} order by ${signups.turn} limit ${freeSeats})`;
   return db
     .update(signups)
@@ -107,33 +113,19 @@ const promote = prepared(db => {
 const recount = prepared(db =>
   db
     .update(events)
-    .set({ signedUpCount: countOf('confirmed'), waitlistCount: countOf('waitlisted') })
+    .set({ signedUpCount: countIn('confirmed'), waitlistCount: countIn('waitlisted') })
     .where(eq(events.id, arg('id')))
 );
-
-export const tell = (
-  tx: SystemTx,
-  userIds: string[],
-  event: EventRow,
-  news: string,
-  detail?: string
-) =>
-  notify(tx, userIds, {
-    category: 'events',
-    title: `${news}: ${event.title}`,
-    body: [startInWords(tx.college.timeZone, event), detail].filter(Boolean).join(' · '),
-    link: `/events/${event.id}`,
-  });
 
 /** After any change but a new sign-up: gives free seats to those waiting, and sets the counts. */
 export async function settleSeats(tx: SystemTx, event: EventRow) {
   const { id, capacity, signedUpCount, waitlistCount } = event;
   if (waitlistCount && !signupProblem(event, tx.now)) {
-    const promoted = await promote(tx.db, { id, seats: capacity ?? signedUpCount + waitlistCount });
+    const promoted = await promote(tx, { id, seats: capacity ?? signedUpCount + waitlistCount });
     const userIds = promoted.map(({ userId }) => userId);
     await tell(tx, userIds, event, "You're in", 'A seat came free, and it is yours');
     tx.emit(userIds, 'signup:promoted', { eventId: id });
   }
-  await recount(tx.db, { id });
+  await recount(tx, { id });
   tx.emit('everyone', 'seats:updated', { eventId: id });
 }

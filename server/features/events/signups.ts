@@ -26,14 +26,11 @@ const cancelHeld = prepared(db =>
 
 /** Someone who already holds a place keeps it. A refusal rolls the new place back. */
 export async function join(tx: Tx, eventId: string, userId: string, problemWith = signupProblem) {
-  const { event, signup } = found(
-    await takePlace(tx.db, { eventId, userId, now: tx.now }),
-    'event'
-  );
+  const { event, signup } = found(await takePlace(tx, { eventId, userId }), 'event');
   const problem = problemWith(event, tx.now);
   if (problem) throw conflict(problem.code, problem.message);
   if (signup) tx.emit('everyone', 'seats:updated', { eventId });
-  const place = signup ?? found(await selectHeld(tx.db, { eventId, userId }), 'member');
+  const place = signup ?? found(await selectHeld(tx, { eventId, userId }), 'member');
   return { ...place, event, isNew: Boolean(signup) };
 }
 
@@ -48,7 +45,7 @@ export async function signUpForSeries(tx: Tx, eventId: string) {
 
 /** Takes a locked event, and tells whether the member held a place in it. */
 export async function release(tx: SystemTx, event: EventRow, userId: string) {
-  const { rowCount } = await cancelHeld(tx.db, { eventId: event.id, userId });
+  const { rowCount } = await cancelHeld(tx, { eventId: event.id, userId });
   if (rowCount) await settleSeats(tx, event);
   return Boolean(rowCount);
 }
@@ -59,17 +56,12 @@ export async function leave(tx: Tx, eventId: string) {
   await release(tx, event, tx.member.id);
 }
 
-export async function freeFutureSeats(tx: Tx, { memberId, after }: StandingChange) {
+export async function freeFutureSeats(tx: SystemTx, { memberId, after }: StandingChange) {
   if (after.active) return;
   const held = tx.db
     .select({ id: signups.eventId })
     .from(signups)
     .where(and(eq(signups.userId, memberId), isHeld));
-  for (const event of await lockEvents(
-    tx,
-    and(inArray(events.id, held), gt(events.startsAt, tx.now))
-  )) {
-    // As nobody's act, because the admin may be next on the waitlist without knowing it.
-    await release({ ...tx, member: null }, event, memberId);
-  }
+  const coming = and(inArray(events.id, held), gt(events.startsAt, tx.now));
+  for (const event of await lockEvents(tx, coming)) await release(tx, event, memberId);
 }

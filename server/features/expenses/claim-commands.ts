@@ -25,7 +25,7 @@ const updateClaim = prepared(db =>
 );
 
 async function saveClaim(tx: Tx, claim: typeof expenses.$inferSelect) {
-  await updateClaim(tx.db, { ...claim, changedById: tx.member.id });
+  await updateClaim(tx, { ...claim, changedById: tx.member.id });
   tx.emit('staff', 'expenses:updated', { expenseId: claim.id });
   tx.emit([claim.userId], 'expenses:updated', { expenseId: claim.id });
 }

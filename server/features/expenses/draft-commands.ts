@@ -3,10 +3,13 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { ExpenseInput } from '@domain/contract/expenses';
+import { dayIn } from '@domain/rules/college-time';
+import { expenseDateProblem } from '@domain/rules/expenses';
 import { arg, args, prepared } from '@server/platform/database/prepared';
+import { invalid } from '@server/platform/http/refusal';
 import type { Tx } from '@server/platform/scope';
 import { attachFiles, detachFiles } from '../files/attachments';
-import { checkDate, holdFor } from './policy';
+import { holdFor } from './policy';
 import { expenses } from './tables';
 
 const typed = args('date', 'amountCents', 'category', 'description');
@@ -25,6 +28,11 @@ const updateDraft = prepared(db =>
     .where(eq(expenses.id, arg('id')))
 );
 
+function checkDate({ college, now }: Tx, date: string) {
+  const problem = expenseDateProblem(date, dayIn(college.timeZone, now));
+  if (problem) throw invalid('date', problem);
+}
+
 const hint = (tx: Tx, expenseId: string) =>
   tx.emit([tx.member.id], 'expenses:updated', { expenseId });
 
@@ -42,7 +50,7 @@ export async function editDraft(tx: Tx, id: string, change: Partial<ExpenseInput
   const after = { ...before, ...change };
   checkDate(tx, after.date);
   if (after.receiptId !== before.receiptId) await attachReceipt(tx, id, after.receiptId);
-  await updateDraft(tx.db, after);
+  await updateDraft(tx, after);
   hint(tx, id);
   return id;
 }
@@ -51,13 +59,13 @@ export async function editDraft(tx: Tx, id: string, change: Partial<ExpenseInput
 export async function saveDraft(tx: Tx, input: ExpenseInput, id: string = randomUUID()) {
   const { receiptId = null } = input;
   const draft = { ...input, id, receiptId, userId: tx.member.id, createdAt: tx.now };
-  const { rowCount } = await insertDraft(tx.db, draft);
+  const { rowCount } = await insertDraft(tx, draft);
   if (!rowCount) return editDraft(tx, id, draft);
 
   checkDate(tx, draft.date);
   if (receiptId) {
     await attachReceipt(tx, id, receiptId);
-    await updateDraft(tx.db, draft);
+    await updateDraft(tx, draft);
   }
   hint(tx, id);
   return id;

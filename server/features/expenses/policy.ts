@@ -1,13 +1,14 @@
 import { eq } from 'drizzle-orm';
-import { dayIn } from '@domain/rules/college-time';
-import { expenseActions, expenseDateProblem, type ExpenseAction } from '@domain/rules/expenses';
+import { expenseActions, expenseSideOf, type ExpenseAction } from '@domain/rules/expenses';
 import { dollars } from '@domain/rules/money';
 import { arg, prepared } from '@server/platform/database/prepared';
-import { conflict, forbidden, invalid } from '@server/platform/http/refusal';
-import type { Scope, Tx } from '@server/platform/scope';
-import { selectUser } from '../accounts/queries';
-import { withSide } from './queries';
+import { conflict, forbidden } from '@server/platform/http/refusal';
+import type { Tx } from '@server/platform/scope';
+import { nameOf } from '../accounts/person';
+import { sidedBy } from '../queues/policy';
 import { expenses } from './tables';
+
+export const withSide = sidedBy(expenseSideOf, 'expense');
 
 const lockExpense = prepared(db =>
   db
@@ -19,7 +20,7 @@ const lockExpense = prepared(db =>
 
 /** Locks an expense that the caller may do this to. */
 export async function holdFor(tx: Tx, action: ExpenseAction, id: string) {
-  const expense = withSide(tx, await lockExpense(tx.db, { id }));
+  const expense = withSide(tx, await lockExpense(tx, { id }));
   const { by, from, done } = expenseActions[action];
   if (expense.side !== by) {
     throw forbidden(
@@ -31,12 +32,7 @@ export async function holdFor(tx: Tx, action: ExpenseAction, id: string) {
   if (expense.state === from) return expense;
 
   const rule = `Only ${from} claims can be ${done}.`;
-  const [actor] = await selectUser(tx.db, { id: expense.changedById });
+  const actor = expense.changedById && (await nameOf(tx, expense.changedById));
   const news = `has already ${expense.state} the claim for ${dollars(expense.amountCents)}.`;
-  throw conflict('out_of_order', actor ? `${actor.name} ${news} ${rule}` : rule);
-}
-
-export function checkDate({ college, now }: Scope, date: string) {
-  const problem = expenseDateProblem(date, dayIn(college.timeZone, now));
-  if (problem) throw invalid('date', problem);
+  throw conflict('out_of_order', actor ? `${actor} ${news} ${rule}` : rule);
 }

@@ -1,6 +1,7 @@
 // Ties files to the records that hold them.
 
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { anyOf, arg, args, prepared } from '@server/platform/database/prepared';
 import { invalid } from '@server/platform/http/refusal';
 import type { SystemTx, Tx } from '@server/platform/scope';
 import { attachments, files } from './tables';
@@ -18,13 +19,29 @@ interface Attachment extends Holder {
   accept?: 'picture' | 'pdf' | 'either';
 }
 
-export async function detachFiles({ db }: SystemTx, { kind, recordId }: Holder) {
-  const detached = await db
+const deleteAttachments = prepared(db =>
+  db
     .delete(attachments)
-    .where(and(eq(attachments.recordId, recordId), eq(attachments.kind, kind)))
-    .returning({ fileId: attachments.fileId });
-  return detached.map(row => row.fileId);
-}
+    .where(and(eq(attachments.recordId, arg('recordId')), eq(attachments.kind, arg('kind'))))
+    .returning({ fileId: attachments.fileId })
+);
+
+const holdFiles = prepared(db =>
+  db
+    .select()
+    .from(files)
+    .where(eq(files.id, anyOf('fileIds')))
+    .for('key share')
+);
+
+const insertAttachments = prepared(db =>
+  db
+    .insert(attachments)
+    .values({ ...args('recordId', 'kind'), fileId: sql`unnest(${arg('fileIds')}::uuid[])` })
+);
+
+export const detachFiles = async (tx: SystemTx, holder: Holder) =>
+  (await deleteAttachments(tx, holder)).map(row => row.fileId);
 
 /** Makes these the record's files. Each must be on it already, or the member's own upload. */
 export async function attachFiles(
@@ -35,7 +52,7 @@ export async function attachFiles(
   if (!fileIds.length) return;
   if (new Set(fileIds).size < fileIds.length) throw invalid(field, 'Add each file only once');
 
-  const rows = await tx.db.select().from(files).where(inArray(files.id, fileIds)).for('key share');
+  const rows = await holdFiles(tx, { fileIds });
   const usable = rows.filter(file => file.uploaderId === tx.member.id || held.includes(file.id));
   if (usable.length < fileIds.length) {
     throw invalid(field, 'A file is no longer available. Remove it and add it again.');
@@ -45,5 +62,5 @@ export async function attachFiles(
     if (accept === 'picture' && isPdf) throw invalid(field, `${name} isn't a picture`);
     if (accept === 'pdf' && !isPdf) throw invalid(field, `${name} isn't a PDF`);
   }
-  await tx.db.insert(attachments).values(fileIds.map(fileId => ({ ...holder, fileId })));
+  await insertAttachments(tx, { fileIds, ...holder });
 }

@@ -3,7 +3,7 @@ import { and, count, eq, lt, notExists, sum } from 'drizzle-orm';
 import { DAY, HOUR } from '@domain/rules/college-time';
 import { limits } from '@domain/rules/limits';
 import type { Db } from '@server/platform/database/connection';
-import { arg, only, prepared } from '@server/platform/database/prepared';
+import { args, callerId, only, prepared } from '@server/platform/database/prepared';
 import { tooMany } from '@server/platform/http/refusal';
 import type { Job } from '@server/platform/jobs';
 import type { Tx } from '@server/platform/scope';
@@ -22,20 +22,16 @@ const selectUnattached = prepared(db =>
   db
     .select({ files: count(), bytes: sum(files.size).mapWith(Number) })
     .from(files)
-    .where(and(eq(files.uploaderId, arg('memberId')), isUnattached(db)))
+    .where(and(eq(files.uploaderId, callerId), isUnattached(db)))
 );
 
 const insertChunk = prepared(db =>
-  db.insert(fileChunks).values({
-    fileId: arg('id'),
-    variant: arg('variant'),
-    position: arg('position'),
-    bytes: arg('bytes'),
-  })
+  db.insert(fileChunks).values(args('fileId', 'variant', 'position', 'bytes'))
 );
 
-export async function storeFile({ db, member, now }: Tx, givenName: string, file: CleanFile) {
-  const held = only(await selectUnattached(db, { memberId: member.id }));
+export async function storeFile(tx: Tx, givenName: string, file: CleanFile) {
+  const { db, member, now } = tx;
+  const held = only(await selectUnattached(tx));
   if (
     held.files >= MOST_UNATTACHED.files ||
     held.bytes + file.full.length > MOST_UNATTACHED.bytes
@@ -58,7 +54,7 @@ export async function storeFile({ db, member, now }: Tx, givenName: string, file
     const whole = file[variant];
     for (let position = 0; whole && position * CHUNK_BYTES < whole.length; position++) {
       const bytes = whole.subarray(position * CHUNK_BYTES, (position + 1) * CHUNK_BYTES);
-      await insertChunk(db, { id, variant, position, bytes });
+      await insertChunk(tx, { fileId: id, variant, position, bytes });
     }
   }
   return id;

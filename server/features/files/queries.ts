@@ -39,7 +39,7 @@ export async function loadFile(call: Call & { runtime: Runtime }, id: string): P
       recordId
     );
 
-  for (const { file, holder } of await selectFileWithHolders(call.db, { id })) {
+  for (const { file, holder } of await selectFileWithHolders(call, { id })) {
     if (holder ? await mayRead(holder) : file.uploaderId === call.member.id) {
       return { id, url: fileUrl(id), name: file.name, mediaType: file.mediaType, size: file.size };
     }
@@ -47,12 +47,12 @@ export async function loadFile(call: Call & { runtime: Runtime }, id: string): P
   throw notFound('file');
 }
 
-export function sendFile({ db }: Call, file: StoredFile, variant: FileVariant): RawAnswer {
+export function sendFile(call: Call, file: StoredFile, variant: FileVariant): RawAnswer {
   if (variant === 'thumb' && !file.mediaType.startsWith('image/')) throw notFound('thumbnail');
 
   async function* chunks() {
     for (let position = 0; ; position++) {
-      const [chunk] = await selectChunk(db, { id: file.id, variant, position });
+      const [chunk] = await selectChunk(call, { id: file.id, variant, position });
       if (chunk) yield chunk.bytes;
       if (chunk?.bytes.length !== CHUNK_BYTES) return;
     }

@@ -1,4 +1,5 @@
 import { index, integer, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { fileVariants } from '@domain/rules/addresses';
 import { bytes, instant, primaryId } from '@server/platform/database/columns';
 import { memberId } from '../accounts/tables';
 
@@ -15,7 +16,7 @@ export const files = pgTable(
   table => [index('files_uploader').on(table.uploaderId)]
 );
 
-export const fileVariant = pgEnum('file_variant', ['full', 'thumb']);
+export const fileVariant = pgEnum('file_variant', fileVariants);
 export type FileVariant = (typeof fileVariant.enumValues)[number];
 
 /** The bytes, in pieces, so that serving a file never holds all of it in memory. */

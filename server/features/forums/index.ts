@@ -8,7 +8,8 @@ import { listForums, loadForum } from './forum-queries';
 import { changePost, deletePost } from './post-commands';
 import { listPosts, loadPost } from './post-queries';
 import { reply } from './reply';
-import { closeReport, listReports, openReportCount, reportPost } from './reports';
+import { closeReport, reportPost } from './report-commands';
+import { listReports, openReportCount } from './report-queries';
 import { changeThread, startThread } from './thread-commands';
 import { listThreads, loadThread } from './thread-queries';
 

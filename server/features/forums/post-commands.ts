@@ -1,15 +1,16 @@
 // Editing, hiding and deleting posts.
 
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import type { PostChange } from '@domain/contract/forums';
 import { maySee, postAbilities } from '@domain/rules/forums';
 import { excerptOf } from '@domain/rules/text';
-import { arg, prepared } from '@server/platform/database/prepared';
+import { arg, args, only, prepared } from '@server/platform/database/prepared';
+import { countOf } from '@server/platform/database/presented';
 import { forbidden, found, notFound } from '@server/platform/http/refusal';
 import type { Tx } from '@server/platform/scope';
 import { audit } from '../audit/record';
 import { retract } from '../notifications/notify';
-import { hintReaders } from './hints';
+import { hintReaders } from './telling';
 import { posts, threads } from './tables';
 
 const byId = eq(posts.id, arg('id'));
@@ -22,10 +23,37 @@ const lockThreadOfPost = prepared(db =>
     .for('update')
 );
 
+const deleteReply = prepared(db => db.delete(posts).where(byId));
+const updateWords = prepared(db =>
+  db
+    .update(posts)
+    .set(args('body', 'editedAt', 'deleted'))
+    .where(byId)
+);
+
+const itsThread = eq(threads.id, arg('threadId'));
+const inItsThread = eq(posts.threadId, arg('threadId'));
+const shownReplies = and(inItsThread, sql`${posts.position} > 0`, not(posts.hidden));
+
+const updateExcerpt = prepared(db => db.update(threads).set(args('excerpt')).where(itsThread));
+
+/** Also tells how many posts still stand, hidden ones included. */
+const recount = prepared(db =>
+  db
+    .update(threads)
+    .set({
+      replyCount: countOf(posts, shownReplies),
+      lastPostAt: sql`coalesce((select max(${posts.createdAt}) from ${posts} where ${shownReplies}), ${threads.createdAt})`,
+    })
+    .where(itsThread)
+    .returning({ standing: countOf(posts, and(inItsThread, not(posts.deleted))) })
+);
+
 /** A thread's lock covers its posts, so the post is read only once that is held. */
-export async function lockPost({ db, member }: Tx, id: string) {
-  const thread = found(await lockThreadOfPost(db, { id }), 'post');
-  const post = found(await selectPost(db, { id }), 'post');
+export async function lockPost(tx: Tx, id: string) {
+  const { member } = tx;
+  const thread = found(await lockThreadOfPost(tx, { id }), 'post');
+  const post = found(await selectPost(tx, { id }), 'post');
   if (!maySee(member, thread) || !maySee(member, post)) throw notFound('post');
   return { thread, post, isOpening: post.position === 0, can: postAbilities(member, post) };
 }
@@ -38,34 +66,15 @@ function hint(tx: Tx, { thread, post, isOpening }: LockedPost, seenAs = [thread,
   if (isOpening) hintReaders(tx, seenAs, 'feed:updated', ids);
 }
 
-async function recount({ db }: Tx, threadId: string) {
-  const shown = sql`from ${posts}
-    where ${posts.threadId} = ${threadId} and ${posts.position} > 0 and not ${posts.hidden}`;
-  await db
-    .update(threads)
-    .set({
-      replyCount: sql`(select count(*) ${shown})`,
-      lastPostAt: sql`coalesce((select max(${posts.createdAt}) ${shown}), ${threads.createdAt})`,
-    })
-    .where(eq(threads.id, threadId));
-}
-
 async function postIdsIn({ db }: Tx, threadId: string) {
   const rows = await db.select({ id: posts.id }).from(posts).where(eq(posts.threadId, threadId));
   return rows.map(row => row.id);
 }
 
-async function rewrite(
-  tx: Tx,
-  locked: LockedPost,
-  change: Partial<LockedPost['post']> & { body: string }
-) {
-  await tx.db.update(posts).set(change).where(eq(posts.id, locked.post.id));
-  if (!locked.isOpening) return;
-  await tx.db
-    .update(threads)
-    .set({ excerpt: excerptOf(change.body) })
-    .where(eq(threads.id, locked.thread.id));
+async function rewrite(tx: Tx, locked: LockedPost, change: Partial<LockedPost['post']>) {
+  const post = { ...locked.post, ...change };
+  await updateWords(tx, post);
+  if (locked.isOpening) await updateExcerpt(tx, { ...post, excerpt: excerptOf(post.body) });
 }
 
 export async function setHidden(tx: Tx, locked: LockedPost, hidden: boolean) {
@@ -75,7 +84,7 @@ export async function setHidden(tx: Tx, locked: LockedPost, hidden: boolean) {
 
   await tx.db.update(posts).set({ hidden }).where(eq(posts.id, post.id));
   if (isOpening) await tx.db.update(threads).set({ hidden }).where(eq(threads.id, thread.id));
-  else await recount(tx, thread.id);
+  else await recount(tx, post);
   if (hidden) await retract(tx, isOpening ? await postIdsIn(tx, thread.id) : [post.id]);
 
   const summary = `${hidden ? 'Hid' : 'Restored'} a post in “${thread.title}”`;
@@ -101,14 +110,10 @@ export async function deletePost(tx: Tx, id: string) {
   if (!locked.can.delete) throw forbidden('Only its author can delete a post');
 
   if (locked.isOpening) await rewrite(tx, locked, { body: '', editedAt: null, deleted: true });
-  else await tx.db.delete(posts).where(eq(posts.id, id));
+  else await deleteReply(tx, { id });
 
-  const remaining = await tx.db.$count(
-    posts,
-    and(eq(posts.threadId, threadId), eq(posts.deleted, false))
-  );
-  if (remaining) await recount(tx, threadId);
-  else await tx.db.delete(threads).where(eq(threads.id, threadId));
+  const { standing } = only(await recount(tx, { threadId }));
+  if (!standing) await tx.db.delete(threads).where(eq(threads.id, threadId));
   await retract(tx, [id]);
   hint(tx, locked);
 }

@@ -1,69 +1,54 @@
-import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { PageQuery } from '@domain/contract/fields';
 import type { Post } from '@domain/contract/forums';
 import { postAbilities } from '@domain/rules/forums';
-import type { Db } from '@server/platform/database/connection';
-import { isoText, jsonOf } from '@server/platform/database/json';
-import { byPosition, pageLimit } from '@server/platform/database/paging';
-import { arg, prepared, type RowOf } from '@server/platform/database/prepared';
+import { ascending, mapPage, paged } from '@server/platform/database/paging';
+import { arg } from '@server/platform/database/prepared';
+import { presented, type Presented, type Select } from '@server/platform/database/presented';
 import { found } from '@server/platform/http/refusal';
-import type { Actor, Call } from '@server/platform/scope';
-import { personColumns, presentPerson } from '../accounts/person';
-import { viewerArgs } from '../accounts/policy';
-import { users } from '../accounts/tables';
+import type { Call } from '@server/platform/scope';
+import { personOf } from '../accounts/person';
 import { visible } from './policy';
 import { posts, threads } from './tables';
 import { loadThread } from './thread-queries';
 
-const postRows = (db: Db) =>
-  db
-    .select({
-      row: jsonOf({
-        ...getTableColumns(posts),
-        createdAt: isoText(posts.createdAt),
-        editedAt: sql<string | null>`${isoText(posts.editedAt)}`,
-        author: jsonOf(personColumns(users)),
-      }),
-    })
+const postFields = {
+  id: posts.id,
+  threadId: posts.threadId,
+  authorId: posts.authorId,
+  author: personOf(posts.authorId),
+  body: posts.body,
+  createdAt: posts.createdAt,
+  editedAt: posts.editedAt,
+  isOpening: sql<boolean>`${posts.position} = 0`,
+  hidden: posts.hidden,
+  deleted: posts.deleted,
+};
+
+const visiblePosts = (select: Select) =>
+  select
     .from(posts)
-    .innerJoin(threads, and(eq(threads.id, posts.threadId), visible(threads), visible(posts)))
-    .innerJoin(users, eq(users.id, posts.authorId));
+    .innerJoin(threads, and(eq(threads.id, posts.threadId), visible(threads), visible(posts)));
 
-const selectPost = prepared(db => postRows(db).where(eq(posts.id, arg('id'))));
-
-const selectPage = prepared(db =>
-  postRows(db)
-    .where(and(eq(posts.threadId, arg('threadId')), gt(posts.position, arg('position'))))
-    .orderBy(posts.position)
-    .limit(pageLimit)
+const selectPost = presented(postFields, select =>
+  visiblePosts(select).where(eq(posts.id, arg('id')))
 );
 
-const presentPost = (viewer: Actor, { row }: RowOf<typeof selectPost>): Post => ({
-  id: row.id,
-  threadId: row.threadId,
-  authorId: row.authorId,
-  author: presentPerson(row.author),
-  body: row.body,
-  createdAt: row.createdAt,
-  editedAt: row.editedAt,
-  isOpening: row.position === 0,
-  hidden: row.hidden,
-  deleted: row.deleted,
-  can: postAbilities(viewer, row),
+const pageOfPosts = paged(postFields, ascending({ rank: posts.position }), (select, after) =>
+  visiblePosts(select).where(and(eq(posts.threadId, arg('threadId')), after))
+);
+
+const present = ({ member }: Call, post: Presented<typeof postFields>): Post => ({
+  can: postAbilities(member, post),
+  ...post,
 });
 
-export const loadPost = async ({ db, member }: Call, id: string) =>
-  presentPost(member, found(await selectPost(db, { id, ...viewerArgs(member) }), 'post'));
+export const loadPost = async (call: Call, id: string) =>
+  present(call, found(await selectPost(call, { id }), 'post'));
 
 export async function listPosts(call: Call, threadId: string, query: PageQuery) {
-  const { db, member } = call;
-  const rows = await selectPage(db, { threadId, ...viewerArgs(member), ...byPosition.args(query) });
+  const page = await pageOfPosts(call, { threadId, ...query });
   // Tells the end of a thread from a missing or hidden one.
-  if (!rows.length) await loadThread(call, threadId);
-  return byPosition.page(
-    rows,
-    query,
-    ({ row }) => ({ position: row.position }),
-    row => presentPost(member, row)
-  );
+  if (!page.items.length) await loadThread(call, threadId);
+  return mapPage(page, post => present(call, post));
 }

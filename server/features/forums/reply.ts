@@ -2,26 +2,19 @@
 
 import { and, eq, notExists, sql } from 'drizzle-orm';
 import { maySee, threadAbilities } from '@domain/rules/forums';
-import { arg, only, prepared } from '@server/platform/database/prepared';
+import { arg, args, callerId, callTime, only, prepared } from '@server/platform/database/prepared';
 import { conflict, found } from '@server/platform/http/refusal';
 import type { Tx } from '@server/platform/scope';
-import { viewerArgs } from '../accounts/policy';
 import { users } from '../accounts/tables';
 import { notify } from '../notifications/notify';
-import { hintReaders } from './hints';
+import { hintReaders } from './telling';
 import { visible } from './policy';
 import { posts, threadMutes, threads } from './tables';
 
 const insertPost = prepared(db =>
   db
     .insert(posts)
-    .values({
-      threadId: arg('threadId'),
-      position: arg('position'),
-      body: arg('body'),
-      authorId: arg('authorId'),
-      createdAt: arg('now'),
-    })
+    .values({ ...args('threadId', 'position', 'body'), authorId: callerId, createdAt: callTime })
     .returning({ id: posts.id })
 );
 
@@ -31,7 +24,7 @@ const countReply = prepared(db =>
     .set({
       replyCount: sql`${threads.replyCount} + 1`,
       lastPosition: sql`${threads.lastPosition} + 1`,
-      lastPostAt: sql`greatest(${threads.lastPostAt}, ${arg('now')})`,
+      lastPostAt: sql`greatest(${threads.lastPostAt}, ${callTime})`,
     })
     .where(and(eq(threads.id, arg('threadId')), visible(threads)))
     .returning()
@@ -48,23 +41,19 @@ const selectFollowers = prepared(db => {
     );
 });
 
-export async function addPost(
-  { db, member, now }: Tx,
-  post: { threadId: string; position: number; body: string }
-) {
-  return only(await insertPost(db, { ...post, authorId: member.id, now })).id;
-}
+export const addPost = async (tx: Tx, post: { threadId: string; position: number; body: string }) =>
+  only(await insertPost(tx, post)).id;
 
 export async function reply(tx: Tx, threadId: string, body: string) {
-  const { db, member, now } = tx;
+  const { member } = tx;
   // Counting first takes the thread's lock. A refusal rolls the count back.
-  const thread = found(await countReply(db, { threadId, now, ...viewerArgs(member) }), 'thread');
+  const thread = found(await countReply(tx, { threadId }), 'thread');
   if (!threadAbilities(member, thread).reply) {
     throw conflict('locked', 'This thread is locked, so it takes no more replies');
   }
   const postId = await addPost(tx, { threadId, position: thread.lastPosition, body });
 
-  const followers = await selectFollowers(db, { threadId });
+  const followers = await selectFollowers(tx, { threadId });
   const readers = followers.filter(follower => maySee(follower, thread)).map(({ id }) => id);
   // Without the reply's words, since a push can't be taken back if the post is hidden.
   await notify(tx, readers, {

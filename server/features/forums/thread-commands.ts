@@ -2,13 +2,12 @@ import { and, eq } from 'drizzle-orm';
 import type { ThreadChange, ThreadInput } from '@domain/contract/forums';
 import { threadAbilities } from '@domain/rules/forums';
 import { excerptOf } from '@domain/rules/text';
-import { arg, only, prepared } from '@server/platform/database/prepared';
-import { forbidden, found } from '@server/platform/http/refusal';
+import { onBreach } from '@server/platform/database/faults';
+import { arg, args, callerId, callTime, only, prepared } from '@server/platform/database/prepared';
+import { forbidden, found, notFound } from '@server/platform/http/refusal';
 import type { Tx } from '@server/platform/scope';
-import { viewerArgs } from '../accounts/policy';
 import { auditVerb } from '../audit/record';
-import { loadForum } from './forum-queries';
-import { hintReaders } from './hints';
+import { hintReaders } from './telling';
 import { visible } from './policy';
 import { addPost } from './reply';
 import { threadMutes, threads } from './tables';
@@ -17,12 +16,10 @@ const insertThread = prepared(db =>
   db
     .insert(threads)
     .values({
-      forumId: arg('forumId'),
-      title: arg('title'),
-      excerpt: arg('excerpt'),
-      authorId: arg('authorId'),
-      createdAt: arg('now'),
-      lastPostAt: arg('now'),
+      ...args('forumId', 'title', 'excerpt'),
+      authorId: callerId,
+      createdAt: callTime,
+      lastPostAt: callTime,
     })
     .returning({ threadId: threads.id })
 );
@@ -35,27 +32,33 @@ const lockThread = prepared(db =>
     .for('update')
 );
 
+const mute = prepared(db =>
+  db
+    .insert(threadMutes)
+    .values({ ...args('threadId'), userId: callerId })
+    .onConflictDoNothing()
+);
+
+const unmute = prepared(db =>
+  db
+    .delete(threadMutes)
+    .where(and(eq(threadMutes.threadId, arg('threadId')), eq(threadMutes.userId, callerId)))
+);
+
+const refuseUnknownForum = onBreach('threads_forum_id_forums_id_fk', () => notFound('forum'));
+
 export async function startThread(tx: Tx, forumId: string, { title, body }: ThreadInput) {
-  const { db, member, now } = tx;
-  await loadForum(tx, forumId);
   const { threadId } = only(
-    await insertThread(db, { forumId, title, excerpt: excerptOf(body), authorId: member.id, now })
+    await insertThread(tx, { forumId, title, excerpt: excerptOf(body) }).catch(refuseUnknownForum)
   );
   await addPost(tx, { threadId, position: 0, body });
   tx.emit('everyone', 'feed:updated', { threadId, forumId });
   return threadId;
 }
 
-async function setMuted({ db, member }: Tx, threadId: string, muted: boolean) {
-  const mute = and(eq(threadMutes.threadId, threadId), eq(threadMutes.userId, member.id));
-  if (muted)
-    await db.insert(threadMutes).values({ threadId, userId: member.id }).onConflictDoNothing();
-  else await db.delete(threadMutes).where(mute);
-}
-
 export async function changeThread(tx: Tx, threadId: string, { locked, muted }: ThreadChange) {
-  const thread = found(await lockThread(tx.db, { threadId, ...viewerArgs(tx.member) }), 'thread');
-  if (muted !== undefined) await setMuted(tx, threadId, muted);
+  const thread = found(await lockThread(tx, { threadId }), 'thread');
+  if (muted !== undefined) await (muted ? mute : unmute)(tx, { threadId });
   if (locked !== undefined) {
     if (!threadAbilities(tx.member, thread).lock) throw forbidden('Only staff can lock a thread');
     await tx.db.update(threads).set({ locked }).where(eq(threads.id, threadId));

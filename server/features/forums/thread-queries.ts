@@ -1,85 +1,60 @@
-import { and, desc, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { PageQuery } from '@domain/contract/fields';
-import type { Thread, ThreadSummary } from '@domain/contract/forums';
+import type { Thread } from '@domain/contract/forums';
 import { threadAbilities } from '@domain/rules/forums';
-import { newestFirst, pageLimit } from '@server/platform/database/paging';
-import { arg, prepared, type RowOf } from '@server/platform/database/prepared';
+import { descending, paged } from '@server/platform/database/paging';
+import { arg, callerId } from '@server/platform/database/prepared';
+import { presented } from '@server/platform/database/presented';
 import { found } from '@server/platform/http/refusal';
 import type { Call } from '@server/platform/scope';
-import { personColumns, presentPerson } from '../accounts/person';
-import { viewerArgs } from '../accounts/policy';
-import { users } from '../accounts/tables';
+import { personOf } from '../accounts/person';
 import { loadForum } from './forum-queries';
 import { visible } from './policy';
 import { forums, threadMutes, threads } from './tables';
 
-const summaryColumns = {
+const summaryFields = {
   id: threads.id,
   forumId: threads.forumId,
   title: threads.title,
   excerpt: threads.excerpt,
+  authorId: threads.authorId,
+  author: personOf(threads.authorId),
   createdAt: threads.createdAt,
   lastPostAt: threads.lastPostAt,
   replyCount: threads.replyCount,
   locked: threads.locked,
   hidden: threads.hidden,
-  author: personColumns(users),
 };
 
-const selectThread = prepared(db =>
-  db
-    .select({
-      ...summaryColumns,
-      forumName: forums.name,
-      muted: isNotNull(threadMutes.userId).mapWith(Boolean),
-    })
+const threadFields = {
+  ...summaryFields,
+  forumName: forums.name,
+  muted: sql<boolean>`exists (select from ${threadMutes}
+    where ${threadMutes.threadId} = ${threads.id} and ${threadMutes.userId} = ${callerId})`,
+};
+
+const selectThread = presented(threadFields, select =>
+  select
     .from(threads)
-    .innerJoin(users, eq(users.id, threads.authorId))
     .innerJoin(forums, eq(forums.id, threads.forumId))
-    .leftJoin(
-      threadMutes,
-      and(eq(threadMutes.threadId, threads.id), eq(threadMutes.userId, arg('viewerId')))
-    )
     .where(and(eq(threads.id, arg('id')), visible(threads)))
 );
 
-const selectPage = prepared(db =>
-  db
-    .select(summaryColumns)
-    .from(threads)
-    .innerJoin(users, eq(users.id, threads.authorId))
-    .where(
-      and(
-        eq(threads.forumId, arg('forumId')),
-        visible(threads),
-        newestFirst.after(threads.lastPostAt, threads.id)
-      )
-    )
-    .orderBy(desc(threads.lastPostAt), desc(threads.id))
-    .limit(pageLimit)
+const pageOfThreads = paged(
+  summaryFields,
+  descending({ at: threads.lastPostAt, id: threads.id }),
+  (select, after) =>
+    select.from(threads).where(and(eq(threads.forumId, arg('forumId')), visible(threads), after))
 );
 
-const presentSummary = (row: RowOf<typeof selectPage>): ThreadSummary => ({
-  ...row,
-  authorId: row.author.id,
-  author: presentPerson(row.author),
-  createdAt: row.createdAt.toISOString(),
-  lastPostAt: row.lastPostAt.toISOString(),
-});
-
-export async function loadThread({ db, member }: Call, id: string): Promise<Thread> {
-  const rows = await selectThread(db, { id, ...viewerArgs(member) });
-  const { forumName, muted, ...summary } = found(rows, 'thread');
-  return { ...presentSummary(summary), forumName, muted, can: threadAbilities(member, summary) };
+export async function loadThread(call: Call, id: string): Promise<Thread> {
+  const thread = found(await selectThread(call, { id }), 'thread');
+  return { ...thread, can: threadAbilities(call.member, thread) };
 }
 
 export async function listThreads(call: Call, forumId: string, query: PageQuery) {
-  const rows = await selectPage(call.db, {
-    forumId,
-    ...viewerArgs(call.member),
-    ...newestFirst.args(query),
-  });
+  const page = await pageOfThreads(call, { forumId, ...query });
   // Tells an empty forum from a missing one.
-  if (!rows.length) await loadForum(call, forumId);
-  return newestFirst.page(rows, query, row => ({ at: row.lastPostAt, id: row.id }), presentSummary);
+  if (!page.items.length) await loadForum(call, forumId);
+  return page;
 }

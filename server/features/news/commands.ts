@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { NewsInput } from '@domain/contract/news';
 import { markProblem, withMarks } from '@domain/rules/news';
 import { excerptOf } from '@domain/rules/text';
-import { only } from '@server/platform/database/prepared';
+import { arg, args, callerId, callTime, only, prepared } from '@server/platform/database/prepared';
 import { found, invalid } from '@server/platform/http/refusal';
 import { plainTextOf } from '@server/platform/markdown';
 import type { Tx } from '@server/platform/scope';
@@ -17,6 +17,39 @@ const verbs = {
   draft: { draft: 'Drafted', published: 'Published' },
   published: { draft: 'Withdrew', published: 'Edited' },
 };
+
+const lockItem = prepared(db =>
+  db
+    .select()
+    .from(news)
+    .where(eq(news.id, arg('id')))
+    .for('update')
+);
+
+const insertBlankDraft = prepared(db =>
+  db
+    .insert(news)
+    .values({
+      title: '',
+      body: '',
+      excerpt: '',
+      status: 'draft',
+      authorId: callerId,
+      updatedAt: callTime,
+    })
+    .returning()
+);
+
+const updateItem = prepared(db =>
+  db
+    .update(news)
+    .set({
+      ...args('title', 'body', 'excerpt', 'imageIds', 'isAnnouncement', 'isSafety', 'pinned'),
+      ...args('status', 'publishedAt', 'announced'),
+      updatedAt: callTime,
+    })
+    .where(eq(news.id, arg('id')))
+);
 
 /** Residents hear nothing of a draft, not even its id. */
 function hint(tx: Tx, newsId: string, ...versions: Item[]) {
@@ -43,50 +76,30 @@ async function applyChange(tx: Tx, before: Item, change: Partial<NewsInput>) {
   if (fileIds) await attachFiles(tx, { kind: 'news', recordId: id, fileIds, field: 'imageIds' });
 
   const published = status === 'published';
-  const after = only(
-    await tx.db
-      .update(news)
-      .set({
-        ...change,
-        ...marks,
-        excerpt: body && excerptOf(plainTextOf(body)),
-        publishedAt: published ? (before.publishedAt ?? tx.now) : null,
-        announced: published && (before.announced || marks.isAnnouncement),
-        updatedAt: tx.now,
-      })
-      .where(eq(news.id, id))
-      .returning()
-  );
+  const after = {
+    ...before,
+    ...change,
+    ...marks,
+    excerpt: body === undefined ? before.excerpt : excerptOf(plainTextOf(body)),
+    publishedAt: published ? (before.publishedAt ?? tx.now) : null,
+    announced: published && (before.announced || marks.isAnnouncement),
+  };
+  await updateItem(tx, after);
+  hint(tx, id, before, after);
 
   if (after.announced && !before.announced) await announce(tx, after);
   if (before.announced && !after.announced) await retract(tx, [id]);
   const verb = verbs[before.status][status];
   await auditVerb(tx, 'news', id, verb, `“${after.title}”`);
-  hint(tx, id, before, after);
   return id;
 }
 
 /** Every item starts as a draft, so that publishing happens in one place. */
-export async function createNews(tx: Tx, input: NewsInput) {
-  const { title, body } = input;
-  const drafts = await tx.db
-    .insert(news)
-    .values({
-      title,
-      body,
-      excerpt: '',
-      status: 'draft',
-      authorId: tx.member.id,
-      updatedAt: tx.now,
-    })
-    .returning();
-  return applyChange(tx, only(drafts), input);
-}
+export const createNews = async (tx: Tx, input: NewsInput) =>
+  applyChange(tx, only(await insertBlankDraft(tx)), input);
 
-export async function changeNews(tx: Tx, id: string, change: Partial<NewsInput>) {
-  const items = await tx.db.select().from(news).where(eq(news.id, id)).for('update');
-  return applyChange(tx, found(items, 'news item'), change);
-}
+export const changeNews = async (tx: Tx, id: string, change: Partial<NewsInput>) =>
+  applyChange(tx, found(await lockItem(tx, { id }), 'news item'), change);
 
 export async function deleteNews(tx: Tx, id: string) {
   const item = found(await tx.db.delete(news).where(eq(news.id, id)).returning(), 'news item');

@@ -2,6 +2,7 @@
 
 import { sql } from 'drizzle-orm';
 import { newsRoutes } from '@domain/contract/news';
+import { countOf } from '@server/platform/database/presented';
 import type { Feature } from '@server/platform/feature';
 import { implement } from '@server/platform/http/handlers';
 import { changeNews, createNews, deleteNews } from './commands';
@@ -18,5 +19,5 @@ export const newsFeature: Feature = {
     'DELETE /news/:id': call => call.write(tx => deleteNews(tx, call.params.id)),
   }),
   fileReaders: { news: mayReadNews },
-  manageCounts: { newsDrafts: sql`select count(*) from ${news} where ${news.status} = 'draft'` },
+  manageCounts: { newsDrafts: countOf(news, sql`${news.status} = 'draft'`) },
 };

@@ -1,17 +1,17 @@
-import { and, desc, eq } from 'drizzle-orm';
-import type { PageQuery } from '@domain/contract/fields';
-import type { NewsItem, NewsStatus, NewsSummary } from '@domain/contract/news';
-import { fileUrl } from '@domain/rules/addresses';
+import { and, eq } from 'drizzle-orm';
+import type { NewsItem } from '@domain/contract/news';
+import { mayReadItem } from '@domain/rules/news';
 import { isStaff } from '@domain/rules/roles';
-import { newestFirst, pageLimit } from '@server/platform/database/paging';
-import { arg, prepared, type RowOf } from '@server/platform/database/prepared';
+import { descending, paged } from '@server/platform/database/paging';
+import { arg } from '@server/platform/database/prepared';
+import { presented } from '@server/platform/database/presented';
 import { found } from '@server/platform/http/refusal';
 import type { Call } from '@server/platform/scope';
-import { personColumns, presentPerson } from '../accounts/person';
-import { users } from '../accounts/tables';
+import { personOf } from '../accounts/person';
+import { urlsOfFiles } from '../files/urls';
 import { news } from './tables';
 
-const summaryColumns = {
+const summaryFields = {
   id: news.id,
   title: news.title,
   status: news.status,
@@ -20,55 +20,32 @@ const summaryColumns = {
   pinned: news.pinned,
   publishedAt: news.publishedAt,
   updatedAt: news.updatedAt,
-  author: personColumns(users),
+  authorId: news.authorId,
+  author: personOf(news.authorId),
 };
 
-const selectItem = prepared(db =>
-  db
-    .select({ ...summaryColumns, body: news.body, imageIds: news.imageIds })
-    .from(news)
-    .innerJoin(users, eq(users.id, news.authorId))
-    .where(eq(news.id, arg('id')))
-);
+const itemFields = {
+  ...summaryFields,
+  body: news.body,
+  imageIds: news.imageIds,
+  imageUrls: urlsOfFiles(news.imageIds),
+};
 
-const selectPage = prepared(db =>
-  db
-    .select(summaryColumns)
-    .from(news)
-    .innerJoin(users, eq(users.id, news.authorId))
-    .where(and(eq(news.status, arg('status')), newestFirst.after(news.updatedAt, news.id)))
-    .orderBy(desc(news.updatedAt), desc(news.id))
-    .limit(pageLimit)
-);
+const selectItem = presented(itemFields, select => select.from(news).where(eq(news.id, arg('id'))));
 
-const presentSummary = (row: RowOf<typeof selectPage>): NewsSummary => ({
-  ...row,
-  authorId: row.author.id,
-  author: presentPerson(row.author),
-  publishedAt: row.publishedAt?.toISOString() ?? null,
-  updatedAt: row.updatedAt.toISOString(),
-});
-
-async function findVisible({ db, member }: Call, id: string) {
-  const rows = await selectItem(db, { id });
-  return rows.filter(row => row.status === 'published' || isStaff(member.role));
-}
+const findReadable = async (call: Call, id: string) =>
+  (await selectItem(call, { id })).filter(item => mayReadItem(call.member, item));
 
 export const mayReadNews = async (call: Call, id: string) =>
-  (await findVisible(call, id)).length > 0;
+  (await findReadable(call, id)).length > 0;
 
-export async function loadNews(call: Call, id: string): Promise<NewsItem> {
-  const { body, imageIds, ...summary } = found(await findVisible(call, id), 'news item');
-  return {
-    ...presentSummary(summary),
-    body,
-    imageIds,
-    imageUrls: imageIds.map(fileUrl),
-    can: { edit: isStaff(call.member.role) },
-  };
-}
+export const loadNews = async (call: Call, id: string): Promise<NewsItem> => ({
+  ...found(await findReadable(call, id), 'news item'),
+  can: { edit: isStaff(call.member.role) },
+});
 
-export async function listNews({ db }: Call, query: PageQuery & { status: NewsStatus }) {
-  const rows = await selectPage(db, { status: query.status, ...newestFirst.args(query) });
-  return newestFirst.page(rows, query, row => ({ at: row.updatedAt, id: row.id }), presentSummary);
-}
+export const listNews = paged(
+  summaryFields,
+  descending({ at: news.updatedAt, id: news.id }),
+  (select, after) => select.from(news).where(and(eq(news.status, arg('status')), after))
+);

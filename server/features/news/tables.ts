@@ -1,9 +1,10 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { newsStatuses } from '@domain/rules/news';
 import { instant, primaryId } from '@server/platform/database/columns';
 import { memberId } from '../accounts/tables';
 
-export const newsStatus = pgEnum('news_status', ['draft', 'published']);
+export const newsStatus = pgEnum('news_status', newsStatuses);
 
 export const news = pgTable(
   'news',

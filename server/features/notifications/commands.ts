@@ -3,11 +3,11 @@ import type { PushDevice } from '@domain/contract/notifications';
 import { DAY, HOUR } from '@domain/rules/college-time';
 import { isStaff } from '@domain/rules/roles';
 import { onBreach } from '@server/platform/database/faults';
-import { arg, prepared } from '@server/platform/database/prepared';
+import { arg, args, callerId, callTime, prepared } from '@server/platform/database/prepared';
 import type { StandingChange } from '@server/platform/feature';
 import { signedOut } from '@server/platform/http/refusal';
 import type { Job } from '@server/platform/jobs';
-import type { Tx } from '@server/platform/scope';
+import type { SystemTx, Tx } from '@server/platform/scope';
 import { notifications, pushTokens } from './tables';
 
 const KEPT_FOR = 180 * DAY;
@@ -15,10 +15,10 @@ const KEPT_FOR = 180 * DAY;
 const updateUnread = prepared(db =>
   db
     .update(notifications)
-    .set({ readAt: arg('now') })
+    .set({ readAt: callTime })
     .where(
       and(
-        eq(notifications.userId, arg('userId')),
+        eq(notifications.userId, callerId),
         isNull(notifications.readAt),
         eq(notifications.link, sql`coalesce(${arg('link')}, ${notifications.link})`)
       )
@@ -26,27 +26,35 @@ const updateUnread = prepared(db =>
 );
 
 export async function markRead(tx: Tx, link: string | undefined) {
-  const { rowCount } = await updateUnread(tx.db, { userId: tx.member.id, link, now: tx.now });
+  const { rowCount } = await updateUnread(tx, { link });
   if (rowCount) tx.emit([tx.member.id], 'inbox:updated');
 }
 
-export async function registerDevice({ db, member }: Tx, { token, platform }: PushDevice) {
-  const owner = { platform, userId: member.id, sessionId: member.sessionId };
-  // A phone's token can change while it stays signed in.
-  await db
+const deleteFormerTokens = prepared(db =>
+  db
     .delete(pushTokens)
     .where(
       and(
-        eq(pushTokens.sessionId, member.sessionId),
-        eq(pushTokens.platform, platform),
-        ne(pushTokens.token, token)
+        eq(pushTokens.sessionId, arg('sessionId')),
+        eq(pushTokens.platform, arg('platform')),
+        ne(pushTokens.token, arg('token'))
       )
-    );
-  await db
+    )
+);
+
+const saveToken = prepared(db => {
+  const owner = { ...args('platform', 'sessionId'), userId: callerId };
+  return db
     .insert(pushTokens)
-    .values({ token, ...owner })
-    .onConflictDoUpdate({ target: pushTokens.token, set: owner })
-    .catch(onBreach('push_tokens_session_id_sessions_id_fk', signedOut));
+    .values({ ...args('token'), ...owner })
+    .onConflictDoUpdate({ target: pushTokens.token, set: owner });
+});
+
+export async function registerDevice(tx: Tx, given: PushDevice) {
+  const device = { ...given, sessionId: tx.member.sessionId };
+  // A phone's token can change while it stays signed in.
+  await deleteFormerTokens(tx, device);
+  await saveToken(tx, device).catch(onBreach('push_tokens_session_id_sessions_id_fk', signedOut));
 }
 
 export async function unregisterDevice({ db, member }: Tx, token: string) {
@@ -56,7 +64,7 @@ export async function unregisterDevice({ db, member }: Tx, token: string) {
 }
 
 /** An inbox must not go on telling of records that its member's new role can't see. */
-export async function forgetFormerWork({ db }: Tx, { memberId, after }: StandingChange) {
+export async function forgetFormerWork({ db }: SystemTx, { memberId, after }: StandingChange) {
   if (after.role === 'counsellor') return;
   const closedOff = isStaff(after.role) ? '/manage/counselling' : '/manage/%';
   await db

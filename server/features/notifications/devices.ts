@@ -1,6 +1,5 @@
-import { eq, exists, type Column } from 'drizzle-orm';
-import type { Db } from '@server/platform/database/connection';
+import { sql, type Column } from 'drizzle-orm';
 import { pushTokens } from './tables';
 
-export const hasDevice = (db: Db, memberId: Column) =>
-  exists(db.select().from(pushTokens).where(eq(pushTokens.userId, memberId)));
+export const hasDevice = (memberId: Column) =>
+  sql<boolean>`exists (select from ${pushTokens} where ${pushTokens.userId} = ${memberId})`;

@@ -1,9 +1,11 @@
 // How features tell members things, in the transaction of the cause.
 
-import { and, inArray, sql } from 'drizzle-orm';
+import { and, eq, not, sql, type SQL } from 'drizzle-orm';
 import type { NotifyCategory } from '@domain/rules/notifications';
-import { arg, prepared } from '@server/platform/database/prepared';
+import { anyOf, arg, args, callerId, callTime, prepared } from '@server/platform/database/prepared';
+import { named } from '@server/platform/database/presented';
 import type { Audience, SystemTx } from '@server/platform/scope';
+import { onStaff } from '../accounts/staff';
 import { users } from '../accounts/tables';
 import { hasDevice } from './devices';
 import { sendPushes } from './outbox';
@@ -21,69 +23,64 @@ interface Notice {
   isSafety?: boolean;
 }
 
-const insertNotifications = prepared(db => {
-  const wanted = sql`coalesce((${users.notifyPrefs} ->> ${arg('category')}::text)::boolean, true)`;
-  const recipients = and(
-    users.active,
-    sql`${users.id} = any(${arg('userIds')})`,
-    sql`${users.id} is distinct from ${arg('actorId')}`
-  );
-  // In the order of the table's columns.
-  return db
-    .insert(notifications)
-    .select(
-      sql`select gen_random_uuid(), ${users.id}, ${arg('category')}::notify_category,
-        ${arg('title')}, ${arg('body')}, ${arg('link')}, ${arg('isSafety')}::boolean,
-        ${arg('sourceId')}::uuid, ${arg('now')}::timestamptz, null,
-        case when (${arg('isSafety')} or ${wanted}) and ${hasDevice(db, users.id)}
-          then ${arg('now')}::timestamptz end
-      from ${users} where ${recipients}`
-    )
-    .returning({
-      userId: notifications.userId,
-      toPush: sql<boolean>`${notifications.pushDueAt} is not null`,
-    });
+const category = sql`${arg('category')}::notify_category`;
+const isSafety = sql`${arg('isSafety')}::boolean`;
+const now = sql`${callTime}::timestamptz`;
+const isWanted = sql`coalesce((${users.notifyPrefs} ->> ${category}::text)::boolean, true)`;
+
+const notificationOfMember = named({
+  id: sql`gen_random_uuid()`,
+  userId: users.id,
+  category,
+  ...args('title', 'body', 'link'),
+  isSafety,
+  sourceId: sql`${arg('sourceId')}::uuid`,
+  createdAt: now,
+  readAt: sql`null`,
+  pushDueAt: sql`case when (${isSafety} or ${isWanted}) and ${hasDevice(users.id)} then ${now} end`,
 });
 
-const selectMembers = prepared(db =>
-  db
-    .select({ id: users.id })
-    .from(users)
-    .where(and(users.active, sql`(${arg('everyone')} or ${users.role} <> 'resident')`))
-);
+const insertFor = (members?: SQL) =>
+  prepared(db =>
+    db.insert(notifications).select(
+      db
+        .select(notificationOfMember)
+        .from(users)
+        .where(and(members, users.active, sql`${users.id} is distinct from ${callerId}`))
+    )
+  );
 
-async function membersOf({ db }: SystemTx, audience: Audience) {
-  if (Array.isArray(audience)) return audience;
-  const members = await selectMembers(db, { everyone: audience === 'everyone' });
-  return members.map(member => member.id);
-}
+const insertForGroup = { everyone: insertFor(), staff: insertFor(onStaff) };
+const insertForMembers = insertFor(eq(users.id, anyOf('recipients')));
 
 /** Skips the member who acted, and anyone deactivated. */
 export async function notify(tx: SystemTx, audience: Audience, notice: Notice) {
-  const userIds = await membersOf(tx, audience);
-  if (!userIds.length) return;
-  const rows = await insertNotifications(tx.db, {
-    ...notice,
-    isSafety: notice.isSafety ?? false,
-    sourceId: notice.sourceId,
-    userIds,
-    actorId: tx.member?.id,
-    now: tx.now,
-  });
-  tx.emit(Array.isArray(audience) ? rows.map(row => row.userId) : audience, 'inbox:updated');
-  if (rows.some(row => row.toPush)) tx.wakeJob(sendPushes.name);
+  const isGroup = typeof audience === 'string';
+  const recipients = isGroup ? audience : audience.filter(id => id !== tx.member?.id);
+  if (!recipients.length) return;
+  const insert = isGroup ? insertForGroup[audience] : insertForMembers;
+  await insert(tx, { isSafety: false, sourceId: null, recipients, ...notice });
+  tx.emit(recipients, 'inbox:updated');
+  tx.wakeJob(sendPushes.name);
 }
 
-/** Takes back what was said of records that these members, or anyone, may no longer see. */
-export async function retract(tx: SystemTx, sourceIds: string[], userIds?: string[]) {
-  const rows = await tx.db
+const deleteBySource = prepared(db =>
+  db
     .delete(notifications)
     .where(
       and(
-        inArray(notifications.sourceId, sourceIds),
-        userIds && inArray(notifications.userId, userIds)
+        eq(notifications.sourceId, anyOf('sourceIds')),
+        not(eq(notifications.userId, anyOf('keepers')))
       )
     )
-    .returning({ userId: notifications.userId });
-  tx.emit([...new Set(rows.map(row => row.userId))], 'inbox:updated');
+    .returning({ userId: notifications.userId })
+);
+
+/** Takes back what was said of these records, from all but those who may still see them. */
+export async function retract(tx: SystemTx, sourceIds: string[], keepers: string[] = []) {
+  const rows = await deleteBySource(tx, { sourceIds, keepers });
+  tx.emit(
+    rows.map(row => row.userId),
+    'inbox:updated'
+  );
 }

@@ -1,13 +1,15 @@
 // Pushes the notifications that are due. A process claims a batch by putting off its due time, so
 // no other sends it, a killed process only delays it, and a slow relay holds no lock or connection.
 
-import { desc, eq, inArray, lte } from 'drizzle-orm';
+import { and, desc, eq, inArray, lte, sql } from 'drizzle-orm';
 import { DAY } from '@domain/rules/college-time';
 import { excerptOf } from '@domain/rules/text';
 import type { Db } from '@server/platform/database/connection';
+import { anyOf, args, callTime, prepared } from '@server/platform/database/prepared';
 import type { Job } from '@server/platform/jobs';
 import { MOST_PUSHES_AT_ONCE, RELAY_TIMEOUT_MS, type PushMessage } from '@server/platform/push';
 import type { Runtime } from '@server/platform/runtime';
+import type { SystemTx } from '@server/platform/scope';
 import { sessions } from '../accounts/tables';
 import { noteOutcome } from './push-health';
 import { notifications, pushTokens } from './tables';
@@ -28,33 +30,43 @@ function wordsFor({ category, title, body, link }: Notification) {
 }
 
 /** The most recently used first. */
-const devicesOf = (db: Db, userIds: string[]) =>
+const selectDevices = prepared(db =>
   db
     .select({ userId: pushTokens.userId, token: pushTokens.token, platform: pushTokens.platform })
     .from(pushTokens)
     .innerJoin(sessions, eq(sessions.id, pushTokens.sessionId))
-    .where(inArray(pushTokens.userId, userIds))
-    .orderBy(desc(sessions.expiresAt));
+    .where(eq(pushTokens.userId, anyOf('userIds')))
+    .orderBy(desc(sessions.expiresAt))
+);
 
-const setDue = (db: Db, ids: string[], pushDueAt: Date | null) =>
-  db.update(notifications).set({ pushDueAt }).where(inArray(notifications.id, ids));
+// A plain `is not null` would tempt the planner to walk the whole outbox.
+const isUnsent = sql`(${notifications.pushDueAt} is null) is false`;
+
+const lockDue = prepared(db =>
+  db
+    .select()
+    .from(notifications)
+    .where(lte(notifications.pushDueAt, callTime))
+    .orderBy(desc(notifications.isSafety), notifications.pushDueAt)
+    .limit(MOST_PUSHES_AT_ONCE)
+    .for('update', { skipLocked: true })
+);
+
+/** A push that was dropped meanwhile stays dropped. */
+const setDue = prepared(db =>
+  db
+    .update(notifications)
+    .set(args('pushDueAt'))
+    .where(and(eq(notifications.id, anyOf('ids')), isUnsent))
+);
 
 /** As many as fit in one request to the relay, so that a batch never half succeeds. */
 async function claimBatch(db: Db, now: Date) {
   const batch = { ids: [] as string[], messages: [] as PushMessage[] };
-  const due = await db
-    .select()
-    .from(notifications)
-    .where(lte(notifications.pushDueAt, now))
-    .orderBy(desc(notifications.isSafety), notifications.pushDueAt)
-    .limit(MOST_PUSHES_AT_ONCE)
-    .for('update', { skipLocked: true });
+  const due = await lockDue({ db, now });
   if (!due.length) return batch;
 
-  const devices = await devicesOf(
-    db,
-    due.map(({ userId }) => userId)
-  );
+  const devices = await selectDevices({ db }, { userIds: due.map(({ userId }) => userId) });
   for (const notification of due) {
     const isFresh = +now - +notification.createdAt < STALE_AFTER;
     const messages = devices
@@ -70,7 +82,7 @@ async function claimBatch(db: Db, now: Date) {
     batch.ids.push(notification.id);
     batch.messages.push(...messages);
   }
-  await setDue(db, batch.ids, new Date(+now + CLAIMED_FOR_MS));
+  await setDue({ db }, { ids: batch.ids, pushDueAt: new Date(+now + CLAIMED_FOR_MS) });
   return batch;
 }
 
@@ -91,12 +103,19 @@ async function deliver({ database, push, clock, log }: Runtime, { ids, messages 
   const dead = tokensOf(failures?.filter(({ isDead }) => isDead) ?? []);
   const tried = messages.filter(({ token }) => !dead.includes(token));
   await database.transaction(async db => {
-    await setDue(db, ids, failures ? null : retryAt);
+    await setDue({ db }, { ids, pushDueAt: failures ? null : retryAt });
     if (dead.length) await db.delete(pushTokens).where(inArray(pushTokens.token, dead));
     await noteOutcome(db, clock(), tried, tokensOf(failures ?? messages));
   });
   return failures !== undefined;
 }
+
+/** For news that has been overtaken. It stays in the inbox. */
+export const dropUnsentPushes = ({ db }: SystemTx, sourceId: string) =>
+  db
+    .update(notifications)
+    .set({ pushDueAt: null })
+    .where(and(eq(notifications.sourceId, sourceId), isUnsent));
 
 export const sendPushes: Job = {
   name: 'send pushes',

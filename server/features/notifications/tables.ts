@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { notifyCategories } from '@domain/rules/notifications';
+import { notifyCategories, pushPlatforms } from '@domain/rules/notifications';
 import { instant, primaryId } from '@server/platform/database/columns';
 import { memberId, sessions } from '../accounts/tables';
 
@@ -35,7 +35,7 @@ export const notifications = pgTable(
   ]
 );
 
-export const pushPlatform = pgEnum('push_platform', ['ios', 'android']);
+export const pushPlatform = pgEnum('push_platform', pushPlatforms);
 
 /** A device belongs to the session that last registered it, and goes when that ends. */
 export const pushTokens = pgTable(

@@ -1,40 +1,27 @@
 import { and, eq, ne } from 'drizzle-orm';
 import type { Enrolment, UserChange } from '@domain/contract/people';
+import { accountAbilities } from '@domain/rules/people';
 import { isStaff, roleNames } from '@domain/rules/roles';
 import { onBreach } from '@server/platform/database/faults';
-import { arg, prepared } from '@server/platform/database/prepared';
+import { arg, args, prepared } from '@server/platform/database/prepared';
 import type { Feature } from '@server/platform/feature';
 import { conflict, found, invalid, taken } from '@server/platform/http/refusal';
 import type { SystemTx, Tx } from '@server/platform/scope';
 import { addressProblem } from '../accounts/policy';
-import { accountColumns, users, type Account } from '../accounts/tables';
+import { users } from '../accounts/tables';
 import { audit, auditVerb } from '../audit/record';
-import { accountPermissions } from './policy';
+import { lockUser, type Account } from './queries';
 import { followStanding, lockRoster } from './standing';
 
 const addressTaken = () => taken('email', 'Someone is already enrolled with that address');
 const isActiveAdmin = ({ role, active }: Account) => active && role === 'admin';
 
-const lockUser = prepared(db =>
-  db
-    .select(accountColumns)
-    .from(users)
-    .where(eq(users.id, arg('id')))
-    .for('no key update')
-);
-
 const updateUser = prepared(db =>
   db
     .update(users)
     .set({
-      name: arg('name'),
-      email: arg('email'),
-      role: arg('role'),
-      room: arg('room'),
-      department: arg('department'),
-      directoryVisible: arg('directoryVisible'),
-      active: arg('active'),
-      wasStaff: arg('wasStaff'),
+      ...args('name', 'email', 'room', 'department', 'directoryVisible'),
+      ...args('role', 'active', 'wasStaff'),
     })
     .where(eq(users.id, arg('id')))
 );
@@ -58,7 +45,7 @@ export async function enrol(tx: SystemTx, { room, department, ...member }: Enrol
 }
 
 async function checkChange(tx: Tx, before: Account, after: Account) {
-  const can = accountPermissions(before);
+  const can = accountAbilities(before);
   if (!can.edit) throw conflict('retired', 'This account is retired. Enrol a new one instead.');
   if (after.email !== before.email) {
     const message =
@@ -88,12 +75,12 @@ async function auditChange(tx: Tx, before: Account, after: Account) {
 
 export async function changeUser(tx: Tx, features: Feature[], id: string, change: UserChange) {
   if (change.role || change.active !== undefined) await lockRoster(tx);
-  const before = found(await lockUser(tx.db, { id }), 'member');
+  const before = found(await lockUser(tx, { id }), 'member');
   const { room, department, ...rest } = { ...before, ...change };
   const wasStaff = before.wasStaff || isStaff(before.role);
   const after = { ...rest, wasStaff, room: room || null, department: department || null };
   await checkChange(tx, before, after);
-  await updateUser(tx.db, after).catch(onBreach('users_email', addressTaken));
+  await updateUser(tx, after).catch(onBreach('users_email', addressTaken));
   await auditChange(tx, before, after);
   await followStanding(tx, features, before, after);
   tx.emit('staff', 'people:updated', { memberId: id });

@@ -2,6 +2,7 @@
 
 import { sql } from 'drizzle-orm';
 import { peopleRoutes } from '@domain/contract/people';
+import { countOf } from '@server/platform/database/presented';
 import type { Feature } from '@server/platform/feature';
 import { implement } from '@server/platform/http/handlers';
 import { users } from '../accounts/tables';
@@ -31,5 +32,5 @@ export const peopleFeature: Feature = {
         : previewRoster(call, rows);
     },
   }),
-  manageCounts: { members: sql`select count(*) from ${users} where ${users.active}` },
+  manageCounts: { members: countOf(users, sql`${users.active}`) },
 };

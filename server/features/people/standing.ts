@@ -4,8 +4,8 @@ import { roleNames } from '@domain/rules/roles';
 import type { Feature } from '@server/platform/feature';
 import type { Tx } from '@server/platform/scope';
 import { endSessionsOf } from '../accounts/sessions';
-import type { Account } from '../accounts/tables';
 import { audit, auditVerb } from '../audit/record';
+import type { Account } from './queries';
 
 type Standing = Pick<Account, 'id' | 'name' | 'role' | 'active'>;
 
@@ -30,8 +30,10 @@ export async function followStanding(
     await auditVerb(tx, 'user', id, verb, name);
   }
   await endSessionsOf(tx, id);
+  // What follows is nobody's act, so the admin is told of it like anyone else whom it concerns.
+  const asSystem = { ...tx, member: null };
   for (const feature of features) {
-    await feature.onStandingChange?.(tx, {
+    await feature.onStandingChange?.(asSystem, {
       memberId: id,
       before: { role: before.role, active: before.active },
       after: { role: after.role, active: after.active },

@@ -14,7 +14,7 @@ async function record(tx: Tx, verb: string, rows: (typeof places.$inferSelect)[]
   return id;
 }
 
-export const addPlace = async (tx: Tx, input: PlaceInput) =>
+export const createPlace = async (tx: Tx, input: PlaceInput) =>
   record(tx, 'Added', await tx.db.insert(places).values(input).returning());
 
 export const changePlace = async (tx: Tx, id: string, change: Partial<PlaceInput>) =>
@@ -28,7 +28,7 @@ export const changePlace = async (tx: Tx, id: string, change: Partial<PlaceInput
       .returning()
   );
 
-export async function removePlace(tx: Tx, id: string) {
+export async function deletePlace(tx: Tx, id: string) {
   // The lock keeps an event from taking the place after the count.
   await tx.db.select().from(places).where(eq(places.id, id)).for('update');
   const coming = await tx.db.$count(

@@ -1,41 +1,30 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { SearchQuery } from '@domain/contract/fields';
-import { bestFirst, pageLimit } from '@server/platform/database/paging';
-import { arg, prepared } from '@server/platform/database/prepared';
+import { ascending, paged } from '@server/platform/database/paging';
+import { arg } from '@server/platform/database/prepared';
+import { presented } from '@server/platform/database/presented';
 import { holdsEveryWord } from '@server/platform/database/search';
 import { found } from '@server/platform/http/refusal';
 import type { Scope } from '@server/platform/scope';
 import { places } from './tables';
 
 const { id, name, description, lat, lng, category, searchName, searchWords } = places;
-const columns = { id, name, description, lat, lng, category };
+const placeFields = { id, name, description, lat, lng, category };
+const byName = { name: searchName, id };
+const rank = sql`case when ${holdsEveryWord(searchName)} then 0 else 1 end`;
 
-const selectPlace = prepared(db =>
-  db
-    .select(columns)
-    .from(places)
-    .where(eq(id, arg('id')))
+const selectPlace = presented(placeFields, select => select.from(places).where(eq(id, arg('id'))));
+
+const pageOfAll = paged(placeFields, ascending(byName), (select, after) =>
+  select.from(places).where(after)
 );
 
-const selectMatches = prepared(db => {
-  const rank = sql<number>`case when ${holdsEveryWord(searchName)} then 0 else 1 end`;
-  return db
-    .select({ place: columns, rank: rank.as('rank'), name: searchName })
-    .from(places)
-    .where(and(holdsEveryWord(searchWords), bestFirst.after(rank, searchName, id)))
-    .orderBy(row => [row.rank, searchName, id])
-    .limit(pageLimit);
-});
+const pageOfMatches = paged(placeFields, ascending({ rank, ...byName }), (select, after) =>
+  select.from(places).where(and(holdsEveryWord(searchWords), after))
+);
 
-export const loadPlace = async ({ db }: Scope, placeId: string) =>
-  found(await selectPlace(db, { id: placeId }), 'place');
+export const loadPlace = async (scope: Scope, placeId: string) =>
+  found(await selectPlace(scope, { id: placeId }), 'place');
 
-export async function listPlaces({ db }: Scope, query: SearchQuery) {
-  const rows = await selectMatches(db, { q: query.q, ...bestFirst.args(query) });
-  return bestFirst.page(
-    rows,
-    query,
-    ({ place, ...key }) => ({ ...key, id: place.id }),
-    row => row.place
-  );
-}
+export const listPlaces = (scope: Scope, query: SearchQuery) =>
+  (query.q ? pageOfMatches : pageOfAll)(scope, query);

@@ -3,7 +3,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { QueueAlerts } from '@domain/contract/queues';
 import { queueTopics, type QueueTopic } from '@domain/rules/queues';
-import { arg, prepared } from '@server/platform/database/prepared';
+import { arg, callerId, prepared } from '@server/platform/database/prepared';
 import type { Call, Scope, Tx } from '@server/platform/scope';
 import { onStaff } from '../accounts/staff';
 import { users } from '../accounts/tables';
@@ -22,20 +22,17 @@ const selectChoosers = prepared(db =>
 const selectAllStaff = prepared(db => db.select({ id: users.id }).from(users).where(otherStaff));
 
 const selectChosen = prepared(db =>
-  db
-    .select({ topic: queueAlerts.topic })
-    .from(queueAlerts)
-    .where(eq(queueAlerts.userId, arg('userId')))
+  db.select({ topic: queueAlerts.topic }).from(queueAlerts).where(eq(queueAlerts.userId, callerId))
 );
 
 /** Those who chose the topic, or else all staff. `except` are those who can't take the work on. */
-export async function watchersOf({ db }: Scope, topic: QueueTopic, ...except: string[]) {
-  const choosers = await selectChoosers(db, { topic, except });
-  return (choosers.length ? choosers : await selectAllStaff(db, { except })).map(({ id }) => id);
+export async function watchersOf(scope: Scope, topic: QueueTopic, ...except: string[]) {
+  const choosers = await selectChoosers(scope, { topic, except });
+  return (choosers.length ? choosers : await selectAllStaff(scope, { except })).map(({ id }) => id);
 }
 
-export async function loadAlerts({ db, member }: Call) {
-  const chosen = await selectChosen(db, { userId: member.id });
+export async function loadAlerts(call: Call) {
+  const chosen = await selectChosen(call);
   const entries = queueTopics.map(topic => [topic, chosen.some(row => row.topic === topic)]);
   return Object.fromEntries(entries) as QueueAlerts;
 }

@@ -2,24 +2,15 @@
 
 import { sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { isoText, jsonOf } from '@server/platform/database/json';
-import { personColumns, type presentPerson } from '../accounts/person';
-import { users } from '../accounts/tables';
+import { jsonOf, type Fields, type Presented } from '@server/platform/database/presented';
 
-export type PersonRow = Parameters<typeof presentPerson>[0];
-
-type LineTable = PgTable &
-  Record<'id' | 'position' | 'authorId' | 'body' | 'createdAt', AnyPgColumn>;
-
-export const personJson = jsonOf(personColumns(users));
-
-/** Oldest first. `more` adds names and values to each line's JSON. */
-export const linesOf = <More>(lines: LineTable, where: SQL, more?: SQL) =>
-  sql<({ id: string; body: string; createdAt: string } & More)[]>`(
-    select coalesce(json_agg(json_build_object(
-      'id', ${lines.id},
-      'body', ${lines.body},
-      'createdAt', ${isoText(lines.createdAt)},
-      'author', (select ${personJson} from ${users} where ${users.id} = ${lines.authorId})
-      ${more && sql`, ${more}`}
-    ) order by ${lines.position}), '[]') from ${lines} where ${where})`;
+/** Oldest first. */
+export const linesOf = <Given extends Fields>(
+  fields: Given,
+  lines: PgTable & { position: AnyPgColumn },
+  where: SQL
+) =>
+  sql<
+    Presented<Given>[]
+  >`(select coalesce(json_agg(${jsonOf(fields)} order by ${lines.position}), '[]')
+    from ${lines} where ${where})`;

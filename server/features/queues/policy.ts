@@ -1,6 +1,7 @@
 // Refusals that requests, cases and expenses share.
 
-import type { Side, Viewer } from '@domain/rules/queues';
+import type { Side } from '@domain/rules/queues';
+import type { Viewer } from '@domain/rules/roles';
 import { conflict, notFound } from '@server/platform/http/refusal';
 import type { Call } from '@server/platform/scope';
 

@@ -1,12 +1,13 @@
 import { eq } from 'drizzle-orm';
 import type { RequestChange, RequestInput } from '@domain/contract/requests';
 import {
+  assigneeAfter,
   requestMove,
   requestStateAt,
   requestTitle,
   type RequestState,
 } from '@domain/rules/requests';
-import { arg, args, only, prepared } from '@server/platform/database/prepared';
+import { arg, args, callTime, only, prepared } from '@server/platform/database/prepared';
 import { conflict, forbidden, invalid } from '@server/platform/http/refusal';
 import type { Tx } from '@server/platform/scope';
 import { holdStaff } from '../accounts/staff';
@@ -14,7 +15,7 @@ import { audit } from '../audit/record';
 import { attachFiles } from '../files/attachments';
 import { watchersOf } from '../queues/alerts';
 import { refuseIfOvertaken } from '../queues/policy';
-import { withSide } from './queries';
+import { withSide } from './policy';
 import { requests } from './tables';
 import { addEntry, hasSaid, hint, tellMember, tellStaff } from './telling';
 
@@ -26,8 +27,8 @@ const insertRequest = prepared(db =>
     .values({
       ...args('userId', 'category', 'title', 'location', 'description', 'photoIds'),
       ...args('urgent', 'mayEnter'),
-      createdAt: arg('now'),
-      updatedAt: arg('now'),
+      createdAt: callTime,
+      updatedAt: callTime,
     })
     .returning({ id: requests.id })
 );
@@ -51,9 +52,9 @@ const updateRequest = prepared(db =>
 );
 
 export async function createRequest(tx: Tx, input: RequestInput) {
-  const { db, member, now } = tx;
+  const { member } = tx;
   const fields = { ...input, userId: member.id, title: requestTitle(input.description) };
-  const request = { ...fields, ...only(await insertRequest(db, { ...fields, now })) };
+  const request = { ...fields, ...only(await insertRequest(tx, fields)) };
   const { id, photoIds: fileIds } = request;
   if (fileIds.length) {
     await attachFiles(tx, { kind: 'request', recordId: id, fileIds, field: 'photoIds' });
@@ -65,7 +66,7 @@ export async function createRequest(tx: Tx, input: RequestInput) {
 }
 
 async function holdRequest(tx: Tx, id: string) {
-  const request = withSide(tx, await lockRequest(tx.db, { id }));
+  const request = withSide(tx, await lockRequest(tx, { id }));
   return { ...request, state: requestStateAt(request, tx.now) };
 }
 
@@ -102,9 +103,7 @@ async function planChange(tx: Tx, before: Held, change: RequestChange) {
   if (change.assigneeId !== undefined && before.side !== 'staff') {
     throw forbidden('Only staff can assign a request');
   }
-  // Whoever starts work that nobody has been given takes it on.
-  const starts = before.state === 'submitted' && state === 'in_progress';
-  const { assigneeId = before.assigneeId ?? (starts ? tx.member.id : null) } = change;
+  const assigneeId = assigneeAfter(before, change, tx.member.id);
   // With an old version, the caller's own last change is arriving again after a lost answer.
   const isRepeat =
     version < before.version && state === before.state && assigneeId === before.assigneeId;
@@ -148,7 +147,7 @@ export async function changeRequest(tx: Tx, id: string, change: RequestChange) {
     lastChange: `${member.name} ${plan.deeds.at(-1) ?? 'added a comment'}`,
     updatedAt: now,
   };
-  await updateRequest(tx.db, after);
+  await updateRequest(tx, after);
   for (const deed of plan.deeds) await addEntry(tx, id, 'change', `${member.name} ${deed}`);
   if (change.comment) await addEntry(tx, id, 'comment', change.comment);
 
@@ -157,8 +156,7 @@ export async function changeRequest(tx: Tx, id: string, change: RequestChange) {
     await audit(tx, action, id, `“${after.title}”: ${plan.deeds.join(' and ')}`);
   }
   if (byStaff) await tellMember(tx, after, after.lastChange);
-  const others = (await staffConcerned(tx, before, after)).filter(other => other !== member.id);
-  await tellStaff(tx, others, after, after.lastChange);
+  await tellStaff(tx, await staffConcerned(tx, before, after), after, after.lastChange);
   hint(tx, after);
   return id;
 }

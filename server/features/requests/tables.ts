@@ -1,7 +1,7 @@
 import { sql, type SQLWrapper } from 'drizzle-orm';
 import { boolean, check, index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { requestCategories } from '@domain/rules/queues';
-import { requestStates } from '@domain/rules/requests';
+import { requestStates, timelineKinds } from '@domain/rules/requests';
 import { instant } from '@server/platform/database/columns';
 import { memberId } from '../accounts/tables';
 import { searchKeysFor } from '../queues/search';
@@ -9,7 +9,7 @@ import { lineColumns, matterColumns } from '../queues/tables';
 
 export const requestCategory = pgEnum('request_category', requestCategories);
 export const requestState = pgEnum('request_state', requestStates);
-export const requestEntryKind = pgEnum('request_entry_kind', ['change', 'comment']);
+export const requestEntryKind = pgEnum('request_entry_kind', timelineKinds);
 
 export const isOpen = ({ state }: { state: SQLWrapper }) =>
   sql`${state} in ('submitted', 'in_progress')`;

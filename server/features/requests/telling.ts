@@ -2,7 +2,7 @@
 
 import { and, desc, eq } from 'drizzle-orm';
 import type { TimelineEntry } from '@domain/contract/requests';
-import { args, prepared } from '@server/platform/database/prepared';
+import { args, callerId, callTime, prepared } from '@server/platform/database/prepared';
 import type { SystemTx, Tx } from '@server/platform/scope';
 import { notify } from '../notifications/notify';
 import { requestEntries } from './tables';
@@ -10,15 +10,17 @@ import { requestEntries } from './tables';
 type Told = Record<'id' | 'userId' | 'title' | 'location', string>;
 
 const insertEntry = prepared(db =>
-  db.insert(requestEntries).values(args('requestId', 'kind', 'authorId', 'body', 'createdAt'))
+  db
+    .insert(requestEntries)
+    .values({ ...args('requestId', 'kind', 'body'), authorId: callerId, createdAt: callTime })
 );
 
 export const addEntry = (
-  { db, member, now }: SystemTx,
+  tx: SystemTx,
   requestId: string,
   kind: TimelineEntry['kind'],
   body: string
-) => insertEntry(db, { requestId, kind, body, authorId: member?.id, createdAt: now });
+) => insertEntry(tx, { requestId, kind, body });
 
 /** Whether these words are the caller's latest comment. */
 export async function hasSaid({ db, member }: Tx, id: string, words: string) {

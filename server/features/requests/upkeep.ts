@@ -6,7 +6,7 @@ import { REOPEN_WITHIN } from '@domain/rules/requests';
 import type { StandingChange } from '@server/platform/feature';
 import type { Job } from '@server/platform/jobs';
 import { transact } from '@server/platform/runtime';
-import type { SystemTx, Tx } from '@server/platform/scope';
+import type { SystemTx } from '@server/platform/scope';
 import { leavesStaff } from '../accounts/staff';
 import { watchersOf } from '../queues/alerts';
 import { stopFollowing } from '../queues/staff';
@@ -24,7 +24,7 @@ async function changeAll(
     .where(where)
     .returning();
   for (const request of changed) {
-    await addEntry({ ...tx, member: null }, request.id, 'change', change.lastChange);
+    await addEntry(tx, request.id, 'change', change.lastChange);
     hint(tx, request);
   }
   return changed;
@@ -36,7 +36,7 @@ export const closeResolvedRequests: Job = {
   run: runtime =>
     transact(runtime, null, async tx => {
       const overdue = lt(requests.resolvedAt, new Date(+tx.now - REOPEN_WITHIN));
-      const closed = await changeAll(tx, and(eq(requests.state, 'resolved'), overdue), {
+      const closed = await changeAll(tx, and(sql`${requests.state} = 'resolved'`, overdue), {
         state: 'closed',
         lastChange: 'The request closed after 7 days',
       });
@@ -44,7 +44,7 @@ export const closeResolvedRequests: Job = {
     }),
 };
 
-export async function returnAssignedWork(tx: Tx, change: StandingChange) {
+export async function returnAssignedWork(tx: SystemTx, change: StandingChange) {
   if (!leavesStaff(change)) return;
   const { memberId } = change;
   await stopFollowing(tx, requests, memberId);

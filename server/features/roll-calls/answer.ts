@@ -1,11 +1,11 @@
 // Records an answer, from the member or from staff who have seen them.
 
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { answerNames, type RollCallAnswer } from '@domain/rules/roll-calls';
-import { arg, prepared } from '@server/platform/database/prepared';
+import { arg, args, callTime, prepared } from '@server/platform/database/prepared';
 import { found } from '@server/platform/http/refusal';
 import type { Tx } from '@server/platform/scope';
-import { onStaff } from '../accounts/staff';
+import { holdStaff } from '../accounts/staff';
 import { users } from '../accounts/tables';
 import { audit } from '../audit/record';
 import { idsOnDuty } from '../duty/queries';
@@ -27,23 +27,15 @@ const lockEntry = prepared(db =>
 const updateEntry = prepared(db =>
   db
     .update(entries)
-    .set({
-      answer: arg('answer'),
-      note: arg('note'),
-      answeredAt: arg('now'),
-      markedById: arg('markedById'),
-    })
+    .set({ ...args('answer', 'note', 'markedById'), answeredAt: callTime })
     .where(theEntry)
 );
 
 /** Whoever started it and whoever is on duty. If that leaves nobody to tell, all staff. */
 async function responders(tx: Tx, startedById: string) {
   const candidates = [startedById, ...(await idsOnDuty(tx))].filter(id => id !== tx.member.id);
-  const rows = await tx.db
-    .select({ id: users.id })
-    .from(users)
-    .where(and(inArray(users.id, candidates), onStaff));
-  return rows.length ? rows.map(row => row.id) : 'staff';
+  const staff = await holdStaff(tx, candidates);
+  return staff.length ? staff.map(({ id }) => id) : 'staff';
 }
 
 export async function recordAnswer(
@@ -53,10 +45,10 @@ export async function recordAnswer(
   given: { answer: RollCallAnswer; note?: string }
 ) {
   const { startedById } = await holdRunning(tx, rollCallId);
-  const before = found(await lockEntry(tx.db, { rollCallId, userId }), 'roll call');
+  const before = found(await lockEntry(tx, { rollCallId, userId }), 'roll call');
   const { answer, note = before.note } = given;
   const markedById = userId === tx.member.id ? null : tx.member.id;
-  await updateEntry(tx.db, { rollCallId, userId, answer, note, markedById, now: tx.now });
+  await updateEntry(tx, { rollCallId, userId, answer, note, markedById });
 
   if (answer === 'need_help' && (before.answer !== answer || before.note !== note)) {
     // The note stays on the board, since lock screens are public.

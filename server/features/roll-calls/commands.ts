@@ -6,7 +6,10 @@ import type { Tx } from '@server/platform/scope';
 import { users } from '../accounts/tables';
 import { audit } from '../audit/record';
 import { notify } from '../notifications/notify';
+import { dropUnsentPushes } from '../notifications/outbox';
 import { rollCallEntries as entries, rollCalls } from './tables';
+
+type RollCall = typeof rollCalls.$inferSelect;
 
 const holdRollCall = prepared(db =>
   db
@@ -17,25 +20,27 @@ const holdRollCall = prepared(db =>
 );
 
 /** Answers hold it together, and ending waits for them, so no answer lands after the end. */
-export async function holdRunning({ db }: Tx, id: string) {
-  const rollCall = found(await holdRollCall(db, { id }), 'roll call');
+export async function holdRunning(tx: Tx, id: string) {
+  const rollCall = found(await holdRollCall(tx, { id }), 'roll call');
   if (rollCall.endedAt) throw conflict('ended', 'This roll call has ended');
   return rollCall;
 }
 
-const askToAnswer = (tx: Tx, userIds: string[], title: string, body: string) =>
+const askToAnswer = (tx: Tx, userIds: string[], { id, message }: RollCall, title: string) =>
   notify(tx, userIds, {
     category: 'announcements',
     isSafety: true,
     title,
-    body,
+    body: message,
     link: '/roll-call',
+    sourceId: id,
   });
 
 async function listWhoLivesIn({ db }: Tx, rollCallId: string) {
   const { rows } = await db.execute<{ id: string }>(sql`
-    insert into ${entries} (roll_call_id, user_id, room, position)
-    select ${rollCallId}, id, room, row_number() over (order by room collate room_order, name)
+    insert into ${entries} (roll_call_id, user_id, room, search_words, position)
+    select ${rollCallId}, id, room, concat_ws(' ', sort_name, search_form(room)),
+      row_number() over (order by room collate room_order, name)
     from ${users} where active and (role = 'resident' or room is not null)
     returning user_id as id`);
   return rows.map(row => row.id);
@@ -50,13 +55,13 @@ export async function startRollCall(tx: Tx, message: string) {
   if (!rollCall) throw conflict('already_running', 'A roll call is already running');
   const { id } = rollCall;
   tx.emit('everyone', 'roll-call:updated', { rollCallId: id });
-  await askToAnswer(tx, await listWhoLivesIn(tx, id), 'Roll call: are you safe?', message);
+  await askToAnswer(tx, await listWhoLivesIn(tx, id), rollCall, 'Roll call: are you safe?');
   await audit(tx, 'roll_call.started', id, 'Started a roll call');
   return id;
 }
 
 export async function remindUnanswered(tx: Tx, id: string) {
-  const { message } = await holdRunning(tx, id);
+  const rollCall = await holdRunning(tx, id);
   await tx.db.update(rollCalls).set({ remindedAt: tx.now }).where(eq(rollCalls.id, id));
   const silent = await tx.db
     .select({ id: entries.userId })
@@ -66,8 +71,8 @@ export async function remindUnanswered(tx: Tx, id: string) {
   await askToAnswer(
     tx,
     silent.map(member => member.id),
-    'Roll call: we still need your answer',
-    message
+    rollCall,
+    'Roll call: we still need your answer'
   );
   await audit(
     tx,
@@ -81,6 +86,7 @@ export async function endRollCall(tx: Tx, id: string) {
   await tx.db.select().from(rollCalls).where(eq(rollCalls.id, id)).for('update');
   await holdRunning(tx, id);
   await tx.db.update(rollCalls).set({ endedAt: tx.now }).where(eq(rollCalls.id, id));
+  await dropUnsentPushes(tx, id);
   await audit(tx, 'roll_call.ended', id, 'Ended the roll call');
   tx.emit('everyone', 'roll-call:updated', { rollCallId: id });
   return id;

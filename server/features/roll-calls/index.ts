@@ -1,7 +1,8 @@
 // Roll calls: finding out who is safe.
 
-import { sql } from 'drizzle-orm';
+import { isNull } from 'drizzle-orm';
 import { rollCallRoutes } from '@domain/contract/roll-calls';
+import { countOf } from '@server/platform/database/presented';
 import type { Feature } from '@server/platform/feature';
 import { implement } from '@server/platform/http/handlers';
 import { recordAnswer } from './answer';
@@ -30,7 +31,5 @@ export const rollCallsFeature: Feature = {
     'POST /roll-calls/:id/end': async call =>
       loadBoard(call, await call.write(tx => endRollCall(tx, call.params.id))),
   }),
-  manageCounts: {
-    rollCalls: sql`select count(*) from ${rollCalls} where ${rollCalls.endedAt} is null`,
-  },
+  manageCounts: { rollCalls: countOf(rollCalls, isNull(rollCalls.endedAt)) },
 };

@@ -1,91 +1,77 @@
-import { and, count, desc, eq, isNull, not, sql, type SQL } from 'drizzle-orm';
-import type { PageQuery } from '@domain/contract/fields';
-import type { MyRollCall, RollCallBoard, RollCallSummary } from '@domain/contract/roll-calls';
+import DataLoader from 'dataloader';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import type { MyRollCall, RollCallBoard } from '@domain/contract/roll-calls';
 import type { Db } from '@server/platform/database/connection';
-import { newestFirst, pageLimit } from '@server/platform/database/paging';
-import { arg, only, prepared, type RowOf } from '@server/platform/database/prepared';
+import { descending, paged } from '@server/platform/database/paging';
+import { arg, callerId, oncePerDb } from '@server/platform/database/prepared';
+import { countOf, jsonOf, presented } from '@server/platform/database/presented';
 import { found } from '@server/platform/http/refusal';
+import type { Runtime } from '@server/platform/runtime';
 import type { Call } from '@server/platform/scope';
-import { personColumns, presentPerson } from '../accounts/person';
-import { users } from '../accounts/tables';
+import { personOf } from '../accounts/person';
 import { hasDevice } from '../notifications/devices';
 import { rollCallEntries as entries, rollCalls } from './tables';
 
 const { id, message, startedAt, remindedAt, endedAt } = rollCalls;
-
-const rollCallRows = (db: Db) =>
-  db
-    .select({ id, message, startedAt, remindedAt, endedAt, startedBy: personColumns(users) })
-    .from(rollCalls)
-    .innerJoin(users, eq(users.id, rollCalls.startedById));
-
-const selectRollCall = prepared(db => rollCallRows(db).where(eq(id, arg('rollCallId'))));
-
-const selectPage = prepared(db =>
-  rollCallRows(db)
-    .where(newestFirst.after(startedAt, id))
-    .orderBy(desc(startedAt), desc(id))
-    .limit(pageLimit)
-);
+const startedBy = personOf(rollCalls.startedById);
+const summaryFields = { id, message, startedAt, remindedAt, endedAt, startedBy };
 
 const onTheList = eq(entries.rollCallId, arg('rollCallId'));
-const countOf = (condition?: SQL) => sql`count(*) filter (where ${condition})`.mapWith(Number);
+const tally = (which: SQL) => sql<number>`count(*) filter (where ${which})`;
 
-const selectCounts = prepared(db =>
-  db
-    .select({
-      safe: countOf(eq(entries.answer, 'safe')),
-      needHelp: countOf(eq(entries.answer, 'need_help')),
-      away: countOf(eq(entries.answer, 'away')),
-      unanswered: countOf(isNull(entries.answer)),
-      // As a query of its own, it joins the devices once instead of looking up each member's.
-      unreachable: sql`${db
-        .select({ count: count() })
-        .from(entries)
-        .where(
-          and(onTheList, isNull(entries.answer), not(hasDevice(db, entries.userId)))
-        )}`.mapWith(Number),
-    })
-    .from(entries)
-    .where(onTheList)
-);
-
-const selectMine = prepared(db =>
-  db
-    .select({ id, message, startedAt, remindedAt, answer: entries.answer, note: entries.note })
-    .from(rollCalls)
-    .innerJoin(entries, and(eq(entries.rollCallId, id), eq(entries.userId, arg('userId'))))
-    .where(isNull(endedAt))
-);
-
-const presentSummary = (row: RowOf<typeof selectPage>): RollCallSummary => ({
-  ...row,
-  startedBy: presentPerson(row.startedBy),
-  startedAt: row.startedAt.toISOString(),
-  remindedAt: row.remindedAt?.toISOString() ?? null,
-  endedAt: row.endedAt?.toISOString() ?? null,
+const tallies = jsonOf({
+  safe: tally(eq(entries.answer, 'safe')),
+  needHelp: tally(eq(entries.answer, 'need_help')),
+  away: tally(eq(entries.answer, 'away')),
+  unanswered: tally(isNull(entries.answer)),
 });
 
-export async function listRollCalls({ db }: Call, query: PageQuery) {
-  const rows = await selectPage(db, newestFirst.args(query));
-  return newestFirst.page(rows, query, row => ({ at: row.startedAt, id: row.id }), presentSummary);
+const boardFields = {
+  ...summaryFields,
+  counts: sql<RollCallBoard['counts']>`(select ${tallies} from ${entries} where ${onTheList})`,
+  unreachable: countOf(
+    entries,
+    and(onTheList, isNull(entries.answer), sql`not ${hasDevice(entries.userId)}`)
+  ),
+};
+
+const selectBoard = presented(boardFields, select =>
+  select.from(rollCalls).where(eq(id, arg('rollCallId')))
+);
+
+const selectMine = presented(
+  { id, message, startedAt, remindedAt, answer: entries.answer, note: entries.note },
+  select =>
+    select
+      .from(rollCalls)
+      .innerJoin(entries, and(eq(entries.rollCallId, id), eq(entries.userId, callerId)))
+      .where(isNull(endedAt))
+);
+
+export const listRollCalls = paged(
+  summaryFields,
+  descending({ at: startedAt, id }),
+  (select, after) => select.from(rollCalls).where(after)
+);
+
+/** Every answer makes all staff ask again. Those who ask together share a count that starts afterwards. */
+function createBoardLoader(db: Db) {
+  function countEach(ids: readonly string[]) {
+    loader.clearAll();
+    return Promise.all(ids.map(rollCallId => selectBoard({ db }, { rollCallId })));
+  }
+  const loader = new DataLoader(countEach, { batchScheduleFn: setImmediate });
+  return loader;
+}
+const boardsOf = oncePerDb(createBoardLoader);
+
+/** Without a relay, no device gets a push. */
+export type BoardCall = Call & { runtime: Pick<Runtime, 'push'> };
+
+export async function loadBoard(call: BoardCall, rollCallId: string): Promise<RollCallBoard> {
+  const board = found(await boardsOf(call.db).load(rollCallId), 'roll call');
+  return call.runtime.push ? board : { ...board, unreachable: board.counts.unanswered };
 }
 
-export async function loadBoard({ db }: Call, rollCallId: string): Promise<RollCallBoard> {
-  const [rows, tallies] = await Promise.all([
-    selectRollCall(db, { rollCallId }),
-    selectCounts(db, { rollCallId }),
-  ]);
-  const { unreachable, ...counts } = only(tallies);
-  return { ...presentSummary(found(rows, 'roll call')), counts, unreachable };
-}
-
-export async function findMyRollCall({ db, member }: Call): Promise<MyRollCall | null> {
-  const [row] = await selectMine(db, { userId: member.id });
-  if (!row) return null;
-  return {
-    ...row,
-    startedAt: row.startedAt.toISOString(),
-    remindedAt: row.remindedAt?.toISOString() ?? null,
-  };
-}
+export const findMyRollCall = async (call: Call): Promise<MyRollCall | null> =>
+  (await selectMine(call))[0] ?? null;

@@ -1,69 +1,108 @@
 // Paging by key. A cursor holds the sort key of the last row served.
 
-import { sql, type SQLWrapper } from 'drizzle-orm';
+import { asc, desc, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { id, instantInput, type PageQuery } from '@domain/contract/fields';
 import { invalid } from '../http/refusal';
-import { arg } from './prepared';
+import { arg, type StatementScope } from './prepared';
+import { presented, type Fields, type Preparable, type Presented, type Select } from './presented';
 
-export const lowestId = '00000000-0000-0000-0000-000000000000';
-export const highestId = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+/** What a key can be made of, each with values that come before and after every row. */
+const keyParts = {
+  flag: { type: z.boolean(), lowest: false, highest: true },
+  rank: { type: z.int32(), lowest: -1, highest: 2 ** 31 - 1 },
+  at: { type: instantInput, lowest: '-infinity', highest: 'infinity' },
+  name: { type: z.string().regex(/^[^\0]*$/), lowest: '', highest: null },
+  id: {
+    type: id,
+    lowest: '00000000-0000-0000-0000-000000000000',
+    highest: 'ffffffff-ffff-ffff-ffff-ffffffffffff',
+  },
+};
 
-export const pageLimit = sql.placeholder('limit');
+type Part = keyof typeof keyParts;
+/** Sorts by its parts in the order given. Together they must tell any two rows apart. */
+type Key = Partial<Record<Part, Column | SQL | SQL.Aliased>>;
 
-/** One sort order. `start` is a key that comes before every row. */
-export function keyset<Key extends object>(key: z.ZodType<Key>, start: Record<keyof Key, unknown>) {
-  function decode(cursor: string) {
-    try {
-      return key.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
-    } catch {
-      throw invalid('cursor', 'That cursor is not from this list');
-    }
-  }
+/** A part of the key that the page starts after. */
+export const cursorPart = (part: Part) => arg(`after.${part}`);
+
+function orderOf(key: Key, isDescending: boolean) {
+  const [parts, columns] = [Object.keys(key) as Part[], Object.values(key)];
   return {
-    /** The key's parts and `limit`, for the query. One extra row shows whether more follow. */
-    args: ({ cursor, limit }: PageQuery) => ({
-      ...(cursor ? decode(cursor) : start),
-      limit: limit + 1,
-    }),
-    page<Row, Item>(
-      rows: Row[],
-      { limit }: PageQuery,
-      keyOf: (row: Row) => Key,
-      present: (row: Row) => Item
-    ) {
-      const last = rows.length > limit ? rows[limit - 1] : undefined;
-      return {
-        items: rows.slice(0, limit).map(row => present(row)),
-        nextCursor: last ? Buffer.from(JSON.stringify(keyOf(last))).toString('base64url') : null,
-      };
-    },
+    isDescending,
+    parts,
+    columns,
+    terms: columns.map(isDescending ? desc : asc),
+    after: sql`${columns} ${sql.raw(isDescending ? '<' : '>')} ${parts.map(cursorPart)}`,
   };
 }
 
-const timeKey = z.object({ at: instantInput, id });
+export type Order = ReturnType<typeof orderOf>;
+export const ascending = (key: Key) => orderOf(key, false);
+export const descending = (key: Omit<Key, 'name'>) => orderOf(key, true);
 
-export const newestFirst = {
-  ...keyset(timeKey, { at: 'infinity', id: highestId }),
-  after: (at: SQLWrapper, rowId: SQLWrapper) =>
-    sql`(${at}, ${rowId}) < (${arg('at')}, ${arg('id')})`,
-};
+/** The arguments for an order's `after`. */
+function startOf({ parts, isDescending }: Order, cursor?: string) {
+  try {
+    const key = cursor && JSON.parse(Buffer.from(cursor, 'base64url').toString());
+    const entries = parts.map((part, index) => {
+      const { type, lowest, highest } = keyParts[part];
+      return [`after.${part}`, cursor ? type.parse(key[index]) : isDescending ? highest : lowest];
+    });
+    return Object.fromEntries(entries) as object;
+  } catch {
+    throw invalid('cursor', 'That cursor is not from this list');
+  }
+}
 
-export const oldestFirst = {
-  ...keyset(timeKey, { at: '-infinity', id: lowestId }),
-  after: (at: SQLWrapper, rowId: SQLWrapper) =>
-    sql`(${at}, ${rowId}) > (${arg('at')}, ${arg('id')})`,
-};
+/** One more than the page holds, which shows whether more follow. */
+export const rowsWanted = sql.placeholder('rowsWanted');
 
-export const byPosition = keyset(z.object({ position: z.int32() }), { position: -1 });
+interface Unordered {
+  orderBy(...terms: SQL[]): { limit(rows: Placeholder): Preparable };
+}
 
-const rankedKey = z.object({ rank: z.int32(), name: z.string().regex(/^[^\0]*$/), id });
+/** Asks a list for all of its rows, for an export. */
+export const wholeList = { limit: 2 ** 31 };
 
-/** The lowest rank first, and by name within a rank. */
-export const bestFirst = {
-  ...keyset(rankedKey, { rank: 0, name: '', id: lowestId }),
-  afterName: (name: SQLWrapper, rowId: SQLWrapper) =>
-    sql`(${name}, ${rowId}) > (${arg('name')}, ${arg('id')})`,
-  after: (rank: SQLWrapper, name: SQLWrapper, rowId: SQLWrapper) =>
-    sql`(${rank}, ${name}, ${rowId}) > (${arg('rank')}, ${arg('name')}, ${arg('id')})`,
-};
+/** A list of these fields. `build` must put `after` among its conditions. */
+export function paged<Given extends Fields>(
+  fields: Given,
+  order: Order,
+  build: (select: Select, after: SQL) => Unordered
+) {
+  const selected: Fields = { ...fields };
+  const hidden: Record<string, undefined> = {};
+  // A part of the key that isn't among the fields is selected too, and hidden again.
+  const keyNames = order.columns.map((column, index) => {
+    const name = Object.keys(fields).find(field => fields[field] === column) ?? `key.${index}`;
+    if (!(name in fields)) [selected[name], hidden[name]] = [column, undefined];
+    return name;
+  });
+  const selectRows = presented(selected as Given, select =>
+    build(select, order.after)
+      .orderBy(...order.terms)
+      .limit(rowsWanted)
+  );
+
+  return async <Query extends PageQuery>(scope: StatementScope, query: Query) => {
+    const { cursor, limit } = query;
+    const rows = await selectRows(scope, {
+      rowsWanted: limit + 1,
+      ...query,
+      ...startOf(order, cursor),
+    });
+    const last = rows.length > limit ? rows[limit - 1] : undefined;
+    const lastKey = last ? JSON.stringify(keyNames.map(name => last[name])) : null;
+    return {
+      items: rows.slice(0, limit).map((row): Presented<Given> => Object.assign(row, hidden)),
+      nextCursor: lastKey && Buffer.from(lastKey).toString('base64url'),
+    };
+  };
+}
+
+export const mapPage = <Row, Item>(
+  { items, nextCursor }: { items: Row[]; nextCursor: string | null },
+  present: (row: Row) => Item
+) => ({ items: items.map(row => present(row)), nextCursor });

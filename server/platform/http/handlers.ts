@@ -13,7 +13,7 @@ export type RawAnswer = (response: Response) => void | Promise<void>;
 export interface MemberCall extends Call {
   /**
    * Runs a command in a transaction. A command gives its record's id or nothing, so that a POST
-   * that repeats an Idempotency-Key can skip it and still answer with the same record.
+   * that repeats an Idempotency-Key can roll its own work back and answer with the same record.
    */
   write<Result extends string | void>(command: (tx: Tx) => Promise<Result>): Promise<Result>;
 }

@@ -3,7 +3,7 @@
 
 import { and, eq, lt } from 'drizzle-orm';
 import { DAY, HOUR } from '@domain/rules/college-time';
-import { arg, prepared } from '../database/prepared';
+import { arg, args, callerId, callTime, prepared } from '../database/prepared';
 import type { Job } from '../jobs';
 import { transact, type Runtime } from '../runtime';
 import type { Actor, Tx } from '../scope';
@@ -16,13 +16,7 @@ const KEPT_FOR = 7 * DAY;
 const saveKey = prepared(db =>
   db
     .insert(keys)
-    .values({
-      userId: arg('userId'),
-      key: arg('key'),
-      path: arg('path'),
-      recordId: arg('recordId'),
-      createdAt: arg('now'),
-    })
+    .values({ ...args('key', 'path', 'recordId'), userId: callerId, createdAt: callTime })
     .onConflictDoNothing()
 );
 
@@ -30,7 +24,7 @@ const selectKey = prepared(db =>
   db
     .select({ path: keys.path, recordId: keys.recordId })
     .from(keys)
-    .where(and(eq(keys.userId, arg('userId')), eq(keys.key, arg('key'))))
+    .where(and(eq(keys.userId, callerId), eq(keys.key, arg('key'))))
 );
 
 export async function writeOnce(
@@ -42,17 +36,16 @@ export async function writeOnce(
   if (key.length > LONGEST_KEY) {
     throw invalid('Idempotency-Key', `Use a key of at most ${LONGEST_KEY} characters`);
   }
-  const userId = member.id;
   try {
     return await transact(runtime, member, async tx => {
       const recordId = await command(tx);
-      const saved = await saveKey(tx.db, { userId, key, path, recordId, now: tx.now });
+      const saved = await saveKey(tx, { key, path, recordId });
       if (!saved.rowCount) throw keyReused();
       return recordId;
     });
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    const [first] = await selectKey(runtime.database.db, { userId, key });
+    const [first] = await selectKey({ db: runtime.database.db, member }, { key });
     if (first?.path !== path) throw error;
     return first.recordId ?? undefined;
   }

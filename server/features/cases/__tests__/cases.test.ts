@@ -78,7 +78,6 @@ test('limiting a case later takes it from the others, and new readers are told',
 }) => {
   const record = await openCase(resident);
   await replyTo(staff, record);
-  await (await listen(college, resident)).heard();
   const { heard } = await listen(college, staff);
   await changeCase(resident, record, { readerIds: [counsellor.id], state: resolved });
   await replyTo(resident, record);
@@ -135,4 +134,30 @@ test('the second of two staff to reply is told, and only repliers hear of more',
     { authorId: staff.id, body: 'Noted' },
     { authorId: resident.id, body: 'Thanks' },
   ]);
+});
+
+test('someone newly named is told, though they heard of the case when all staff could read it', async ({
+  resident,
+  staff,
+  counsellor,
+}) => {
+  const record = await openCase(resident);
+  await replyTo(staff, record);
+  await changeCase(resident, record, { readerIds: [counsellor.id] });
+  expect((await inboxOf(counsellor))[0].title).toBe('Mia Thompson shared a case with you');
+});
+
+test('an open case is new work again when the only one who answered leaves the staff', async ({
+  resident,
+  staff,
+  counsellor,
+  admin,
+}) => {
+  const [alone, shared] = [await openCase(resident, [staff, admin]), await openCase(resident)];
+  await Promise.all([replyTo(staff, alone), replyTo(staff, shared), replyTo(counsellor, shared)]);
+  await admin.call('PATCH /users/:id', { params: { id: staff.id }, body: { role: 'resident' } });
+  const handedTo = async who =>
+    (await inboxOf(who)).filter(({ title }) => title.includes('someone else'));
+  expect(await handedTo(admin)).toMatchObject([{ link: `/manage/cases/${alone.id}` }]);
+  expect(await handedTo(counsellor)).toEqual([]);
 });

@@ -96,3 +96,25 @@ test('the best match comes first, across pages', async ({ college, resident }) =
   }
   expect(names).toEqual(expected);
 });
+
+test('a name comes before a department, even one that would fill the page by itself', async ({
+  college,
+  resident,
+}) => {
+  for (const name of ['Aa', 'Ab', 'Ac', 'Ad', 'Ae']) {
+    await college.enrol({ name, department: 'Law', directoryVisible: name !== 'Aa' });
+  }
+  for (const name of ['Zed Lawson', 'Zoe Law']) await college.enrol({ name });
+  const pageAt = cursor =>
+    resident.call('GET /directory', { query: { q: 'law', limit: 3, cursor } });
+  const first = await pageAt(undefined);
+  const second = await pageAt(first.nextCursor);
+  expect([...first.items, ...second.items].map(({ name }) => name)).toEqual([
+    'Zoe Law',
+    'Zed Lawson',
+    'Ab',
+    'Ac',
+    'Ad',
+    'Ae',
+  ]);
+});

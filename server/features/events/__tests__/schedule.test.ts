@@ -1,7 +1,5 @@
-import ICAL from 'ical.js';
 import { expect } from 'vitest';
 import { inboxOf, refusal, statusOf, test } from '@server/__tests__/college';
-import { addSlot, book } from '../../counselling/__tests__/scene';
 import { addEvent, addPlace, changeEvent, inHours, signUp } from './scene';
 
 const listed = async (member, query = {}) => (await member.call('GET /events', { query })).items;
@@ -177,56 +175,4 @@ test('those confirmed are reminded once, an hour before, however many servers ru
   }
   expect(counts).toEqual([0, 1, 1]);
   expect(await inboxOf(neighbour)).toEqual([]);
-});
-
-test('the calendar holds my sign-ups and no counselling, follows a move, and can be reset', async ({
-  college,
-  staff,
-  admin,
-  counsellor,
-  resident,
-}) => {
-  college.setTime('2027-09-01T00:00Z');
-  const title = 'Dinner; gowns, please\nEND:VEVENT';
-  const dinner = await addEvent(staff, {
-    title,
-    startsAt: '2027-09-28T09:00:00Z',
-    endsAt: '2027-09-28T11:00:00Z',
-  });
-  const camp = await addEvent(staff, {
-    title: 'Camp',
-    allDay: true,
-    startsAt: '2027-10-03T01:00:00Z',
-    endsAt: '2027-10-04T01:00:00Z',
-  });
-  for (const event of [dinner, camp]) await signUp(resident, event);
-  await book(resident, await addSlot(counsellor, '2027-09-20T01:00:00Z'));
-  expect(await resident.call('GET /me/calendar')).toEqual({ url: null });
-
-  const fetchLink = ({ url }) => fetch(college.origin + url);
-  const link = await resident.call('POST /me/calendar');
-  const entries = async () =>
-    ICAL.Component.fromString(await (await fetchLink(link)).text())
-      .getAllSubcomponents('vevent')
-      .map(entry => {
-        const { uid, summary, sequence, startDate, endDate } = new ICAL.Event(entry);
-        return [uid, summary, sequence, `${startDate}`, `${endDate}`];
-      });
-  expect(await entries()).toEqual([
-    [dinner.id, title, 0, '2027-09-28T09:00:00Z', '2027-09-28T11:00:00Z'],
-    [camp.id, 'Camp', 0, '2027-10-03', '2027-10-05'],
-  ]);
-  await changeEvent(staff, dinner, { startsAt: '2027-09-28T10:00:00Z' });
-  expect((await entries())[0]).toEqual([
-    dinner.id,
-    title,
-    1,
-    '2027-09-28T10:00:00Z',
-    '2027-09-28T11:00:00Z',
-  ]);
-
-  const renewed = await resident.call('POST /me/calendar');
-  expect([(await fetchLink(link)).status, (await fetchLink(renewed)).status]).toEqual([404, 200]);
-  await admin.call('PATCH /users/:id', { params: resident, body: { active: false } });
-  expect((await fetchLink(renewed)).status).toBe(404);
 });

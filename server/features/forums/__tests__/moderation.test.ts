@@ -113,3 +113,21 @@ test('staff neither see nor close a report of their own post', async ({
     )
   ).toBe(404);
 });
+
+test('the second of two staff to close a report is told, and changes nothing', async ({
+  resident,
+  neighbour,
+  staff,
+  admin,
+}) => {
+  const thread = await startThread(resident);
+  await report(resident, await reply(neighbour, thread));
+  const [params] = await reportsFor(staff);
+  const close = (who, hidePost) =>
+    who.call('POST /reports/:id/close', { params, body: { hidePost } });
+  await close(staff, false);
+  expect([await statusOf(close(admin, true)), await statusOf(close(admin, false))]).toEqual([
+    409, 409,
+  ]);
+  expect(await postsIn(resident, thread)).toHaveLength(2);
+});

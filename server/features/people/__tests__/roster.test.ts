@@ -170,3 +170,11 @@ test('the missing have a role that the file holds, and leaving or returning is a
   expect(namesIn(inactive)).toEqual(['Mia Thompson']);
   expect((await admin.call('GET /users/:id', { params: resident })).active).toBe(false);
 });
+
+test("a staff member's enrolment from a roster is in their own history", async ({ admin }) => {
+  await apply(admin, clean);
+  const [{ id: memberId }] = (await admin.call('GET /users', { query: { q: 'Okafor' } })).items;
+  expect((await admin.call('GET /audit', { query: { memberId } })).items).toMatchObject([
+    { action: 'user.enrolled' },
+  ]);
+});

@@ -2,7 +2,7 @@
 
 import { randomUUID } from 'node:crypto';
 import { isNull, sql } from 'drizzle-orm';
-import type { RosterReport } from '@domain/contract/people';
+import type { RosterMember, RosterReport } from '@domain/contract/people';
 import { isStaff, roleNames } from '@domain/rules/roles';
 import { counted } from '@domain/rules/text';
 import { onBreach } from '@server/platform/database/faults';
@@ -25,16 +25,18 @@ function selectEnrolled({ db }: Scope) {
     .orderBy(users.sortName, id);
 }
 
-const asTable = (members: object[]) =>
+type Listed = RosterMember & { id: string };
+
+const asTable = (members: Listed[]) =>
   sql`json_to_recordset(${JSON.stringify(members)}) as listed(id uuid, name text, email text, role member_role, room text, department text)`;
 
-async function save({ db }: Tx, { added, changed }: RosterReport) {
+async function save({ db }: Tx, added: Listed[], changed: Listed[]) {
   const overtaken = () =>
     conflict('roster_changed', 'Someone in this file was enrolled just now. Try again.');
   await db
     .execute(
-      sql`insert into ${users} (name, email, role, room, department)
-        select name, email, role, room, department from ${asTable(added)}`
+      sql`insert into ${users} (id, name, email, role, room, department)
+        select id, name, email, role, room, department from ${asTable(added)}`
     )
     .catch(onBreach('users_email', overtaken));
   await db.execute(
@@ -57,13 +59,14 @@ async function applyRoster(tx: Tx, features: Feature[], rows: RosterRow[]) {
   }
   if (!added.length && !changed.length) return report;
 
-  await save(tx, report);
+  const enrolled = added.map(member => ({ ...member, id: randomUUID() }));
+  await save(tx, enrolled, changed);
   for (const { id, name, role, before } of changed.filter(one => one.role !== one.before.role)) {
     const after = { id, name, role, active: !inactive.some(member => member.id === id) };
     await followStanding(tx, features, { ...after, role: before.role }, after);
   }
-  for (const { name, role } of added.filter(member => isStaff(member.role))) {
-    await audit(tx, 'user.enrolled', null, `Enrolled ${name} (${roleNames[role]}) from a roster`);
+  for (const { id, name, role } of enrolled.filter(member => isStaff(member.role))) {
+    await audit(tx, 'user.enrolled', id, `Enrolled ${name} (${roleNames[role]}) from a roster`);
   }
   const outcome = `${added.length} added, ${changed.length} changed`;
   await audit(tx, 'roster.imported', null, `Imported a roster: ${outcome}`);

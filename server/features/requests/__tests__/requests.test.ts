@@ -150,3 +150,14 @@ test("weeks start on Monday in the college's zone", async ({ college, resident, 
     { monday: '2027-03-08', opened: 0, resolved: 1 },
   ]);
 });
+
+test('an admin who deactivates its assignee still hears that a request is back', async ({
+  resident,
+  staff,
+  admin,
+}) => {
+  await admin.call('PATCH /me/queue-alerts', { body: { maintenance: true } });
+  await changeRequest(staff, await raiseRequest(resident), { state: 'in_progress' });
+  await admin.call('PATCH /users/:id', { params: { id: staff.id }, body: { active: false } });
+  expect((await inboxOf(admin))[0].title).toBe('A request is back in the queue');
+});

@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 import { inboxOf, listen, statusOf, test, withDevice } from '@server/__tests__/college';
+import { apiClient } from '../../../../dev/api-client';
 
 const start = staff =>
   staff.call('POST /roll-calls', { body: { message: 'Go to the Front Lawn' } });
@@ -121,4 +122,25 @@ test('the board lists help first, then the unanswered by room, who alone are rem
   expect(await (await staff.raw('GET /roll-calls/:id/export', { params })).text()).toContain(
     `"W1","Needs help","'=1+1"`
   );
+});
+
+test('without a relay, nobody is shown as getting pushes', async ({ college, resident, staff }) => {
+  await withDevice(resident);
+  const params = await start(staff);
+  expect(await entriesOf(staff, params)).toMatchObject([{ hasDevice: true }]);
+  const withoutRelay = apiClient((await college.addServer({ push: null })).origin, staff.token);
+  expect(await entriesOf(withoutRelay, params)).toMatchObject([{ hasDevice: false }]);
+  expect((await withoutRelay.call('GET /roll-calls/:id', { params })).unreachable).toBe(1);
+});
+
+test('a push that is still unsent when it ends is never sent', async ({
+  college,
+  resident,
+  staff,
+}) => {
+  await college.jobs.stop();
+  await withDevice(resident);
+  await staff.call('POST /roll-calls/:id/end', { params: await start(staff) });
+  expect(await college.pushes()).toEqual([]);
+  expect(await titlesFor(resident)).toEqual(['Roll call: are you safe?']);
 });
