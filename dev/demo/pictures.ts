@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import type { Member } from '../server/dev-server';
 
 /** `shapes` is SVG for a 1200 by 800 canvas. */
-export async function uploadDrawing(member: Member, shapes: string) {
+export async function uploadDrawing(member: Pick<Member, 'call'>, shapes: string) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="800">${shapes}</svg>`;
   const bytes = await sharp(Buffer.from(svg)).jpeg({ quality: 90 }).toBuffer();
   return (await member.call('POST /files', { file: { bytes, name: 'drawing.jpg' } })).id;
