@@ -49,8 +49,8 @@ export function createRealtime(pool: Pool, authenticate: Authenticate, log: Log)
   }
   io.on('hints', deliver);
   const hints = gatherHints(batch => {
-    io.serverSideEmit('hints', batch);
     deliver(batch);
+    io.serverSideEmit('hints', batch);
   });
 
   async function admit(socket: Socket) {

@@ -15,6 +15,8 @@ export const personOf = <MemberId extends Column>(memberId: MemberId) =>
     MemberId['_']['notNull'] extends true ? Person : Person | null
   >;
 
+export const nameOf = (memberId: Column) => lookUp(users.name, users, eq(users.id, memberId));
+
 const selectName = prepared(db =>
   db
     .select({ name: users.name })
@@ -22,5 +24,5 @@ const selectName = prepared(db =>
     .where(eq(users.id, arg('id')))
 );
 
-export const nameOf = async (scope: Scope, id: string) =>
+export const loadName = async (scope: Scope, id: string) =>
   only(await selectName(scope, { id })).name;

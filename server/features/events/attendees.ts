@@ -9,7 +9,7 @@ import { jsonOf } from '@server/platform/database/presented';
 import { csvAnswer } from '@server/platform/http/csv';
 import { found } from '@server/platform/http/refusal';
 import type { Call, Tx } from '@server/platform/scope';
-import { nameOf, personFields } from '../accounts/person';
+import { loadName, personFields } from '../accounts/person';
 import { users } from '../accounts/tables';
 import { audit } from '../audit/record';
 import { isHeld, loadEvent, signupFields } from './queries';
@@ -61,7 +61,12 @@ export async function addAttendee(tx: Tx, eventId: string, userId: string) {
   if (!isNew) return id;
   const news = state === 'confirmed' ? "You're in" : 'On the waitlist';
   await tell(tx, [userId], event, news, `Added by ${tx.member.name}`);
-  await audit(tx, 'signup.added', eventId, `Added ${await nameOf(tx, userId)} to “${event.title}”`);
+  await audit(
+    tx,
+    'signup.added',
+    eventId,
+    `Added ${await loadName(tx, userId)} to “${event.title}”`
+  );
   return id;
 }
 
@@ -73,7 +78,7 @@ export async function removeAttendee(tx: Tx, eventId: string, userId: string) {
     tx,
     'signup.removed',
     eventId,
-    `Removed ${await nameOf(tx, userId)} from “${event.title}”`
+    `Removed ${await loadName(tx, userId)} from “${event.title}”`
   );
 }
 

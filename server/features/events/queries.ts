@@ -9,6 +9,7 @@ import {
 import { ascending, cursorPart, mapPage, paged } from '@server/platform/database/paging';
 import { anyOf, arg, callerId, callTime, only } from '@server/platform/database/prepared';
 import {
+  anyIn,
   countOf,
   jsonOf,
   lookUp,
@@ -73,7 +74,9 @@ const pageWhere = (which: SQL) =>
   );
 
 const pageOfKinds = pageWhere(eq(events.kind, anyOf('kinds')));
-const pageOfMine = pageWhere(sql`exists (select from ${signups} where ${and(mySignup, isHeld)})`);
+const pageOfMine = pageWhere(
+  eq(events.id, anyIn(signups.eventId, signups, and(eq(signups.userId, callerId), isHeld)))
+);
 
 const selectEvent = presented(eventFields, select =>
   select.from(events).where(eq(events.id, arg('id')))

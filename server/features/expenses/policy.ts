@@ -4,7 +4,7 @@ import { dollars } from '@domain/rules/money';
 import { arg, prepared } from '@server/platform/database/prepared';
 import { conflict, forbidden } from '@server/platform/http/refusal';
 import type { Tx } from '@server/platform/scope';
-import { nameOf } from '../accounts/person';
+import { loadName } from '../accounts/person';
 import { sidedBy } from '../queues/policy';
 import { expenses } from './tables';
 
@@ -32,7 +32,7 @@ export async function holdFor(tx: Tx, action: ExpenseAction, id: string) {
   if (expense.state === from) return expense;
 
   const rule = `Only ${from} claims can be ${done}.`;
-  const actor = expense.changedById && (await nameOf(tx, expense.changedById));
+  const actor = expense.changedById && (await loadName(tx, expense.changedById));
   const news = `has already ${expense.state} the claim for ${dollars(expense.amountCents)}.`;
   throw conflict('out_of_order', actor ? `${actor} ${news} ${rule}` : rule);
 }

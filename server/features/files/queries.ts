@@ -50,18 +50,22 @@ export async function loadFile(call: Call & { runtime: Runtime }, id: string): P
 export function sendFile(call: Call, file: StoredFile, variant: FileVariant): RawAnswer {
   if (variant === 'thumb' && !file.mediaType.startsWith('image/')) throw notFound('thumbnail');
 
-  async function* chunks() {
-    for (let position = 0; ; position++) {
-      const [chunk] = await selectChunk(call, { id: file.id, variant, position });
-      if (chunk) yield chunk.bytes;
-      if (chunk?.bytes.length !== CHUNK_BYTES) return;
-    }
+  const chunkAt = async (position: number) =>
+    (await selectChunk(call, { id: file.id, variant, position }))[0]?.bytes ?? Buffer.alloc(0);
+  const isLast = (chunk: Buffer) => chunk.length < CHUNK_BYTES;
+
+  async function* chunksFrom(chunk: Buffer) {
+    yield chunk;
+    for (let position = 1; !isLast(chunk); position++) yield (chunk = await chunkAt(position));
   }
 
   return async response => {
+    const first = await chunkAt(0);
     response.attachment(file.name).type(variant === 'thumb' ? 'image/jpeg' : file.mediaType);
     if (variant === 'full') response.setHeader('Content-Length', file.size);
-    await pipeline(chunks, response).catch((error: NodeJS.ErrnoException) => {
+    // Most pictures are one chunk, and a stream would cost more than sending it.
+    if (isLast(first)) return void response.end(first);
+    await pipeline(chunksFrom(first), response).catch((error: NodeJS.ErrnoException) => {
       // Readers often leave before the end.
       if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
     });

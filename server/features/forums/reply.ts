@@ -1,8 +1,9 @@
 // Adding a post to a thread.
 
-import { and, eq, notExists, sql } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import { maySee, threadAbilities } from '@domain/rules/forums';
 import { arg, args, callerId, callTime, only, prepared } from '@server/platform/database/prepared';
+import { anyIn, presented } from '@server/platform/database/presented';
 import { conflict, found } from '@server/platform/http/refusal';
 import type { Tx } from '@server/platform/scope';
 import { users } from '../accounts/tables';
@@ -30,16 +31,19 @@ const countReply = prepared(db =>
     .returning()
 );
 
-const selectFollowers = prepared(db => {
-  const mute = and(eq(threadMutes.threadId, posts.threadId), eq(threadMutes.userId, users.id));
-  return db
-    .selectDistinct({ id: users.id, role: users.role })
-    .from(posts)
-    .innerJoin(users, eq(users.id, posts.authorId))
+const itsPosts = eq(posts.threadId, arg('threadId'));
+const itsMutes = eq(threadMutes.threadId, arg('threadId'));
+
+const selectFollowers = presented({ id: users.id, role: users.role }, select =>
+  select
+    .from(users)
     .where(
-      and(eq(posts.threadId, arg('threadId')), notExists(db.select().from(threadMutes).where(mute)))
-    );
-});
+      and(
+        eq(users.id, anyIn(posts.authorId, posts, itsPosts)),
+        not(eq(users.id, anyIn(threadMutes.userId, threadMutes, itsMutes)))
+      )
+    )
+);
 
 export const addPost = async (tx: Tx, post: { threadId: string; position: number; body: string }) =>
   only(await insertPost(tx, post)).id;

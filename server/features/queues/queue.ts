@@ -1,12 +1,12 @@
 // A staff queue: others' records, filtered, searched and paged. Each filter is a statement of its
 // own, so that PostgreSQL can plan it on a partial index.
 
-import { and, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { SearchQuery } from '@domain/contract/fields';
 import { paged, type Order } from '@server/platform/database/paging';
 import { callerId } from '@server/platform/database/prepared';
-import type { Fields } from '@server/platform/database/presented';
+import { anyIn, type Fields } from '@server/platform/database/presented';
 import type { Call } from '@server/platform/scope';
 import { matchesSearch } from './search';
 
@@ -30,7 +30,7 @@ export function createQueue<Given extends Fields, Filter extends string>(
     // What is finished is much, and found through the index of words. What is waiting is little, and
     // quicker to walk in order, so `coalesce` rules that index out.
     const matches = order.isDescending
-      ? sql`${table.id} = any(array(select ${table.id} from ${table} where ${matchesSearch(table)}))`
+      ? eq(table.id, anyIn(table.id, table, matchesSearch(table)))
       : sql`coalesce(${matchesSearch(table)}, false)`;
     return paged(fields, order, (select, after) =>
       select.from(table).where(and(where, after, notMine(table), searching ? matches : undefined))

@@ -4,13 +4,8 @@ import { requestRoutes } from '@domain/contract/requests';
 import type { Feature } from '@server/platform/feature';
 import { implement } from '@server/platform/http/handlers';
 import { changeRequest, createRequest } from './commands';
-import {
-  listMyRequests,
-  listRequestQueue,
-  loadRequest,
-  mayReadRequest,
-  openRequestCount,
-} from './queries';
+import { mayReadRequest } from './policy';
+import { listMyRequests, listRequestQueue, loadRequest, openRequestCount } from './queries';
 import { closeResolvedRequests, returnAssignedWork } from './upkeep';
 import { loadWeeks } from './weeks';
 

@@ -1,7 +1,6 @@
 import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { PageQuery, SearchQuery } from '@domain/contract/fields';
 import type { RequestFilter, RequestSummary, ServiceRequest } from '@domain/contract/requests';
-import { sideOf } from '@domain/rules/queues';
 import { requestAbilities, requestStateAt } from '@domain/rules/requests';
 import { ascending, descending, mapPage, paged } from '@server/platform/database/paging';
 import { arg, callerId } from '@server/platform/database/prepared';
@@ -78,9 +77,6 @@ const pageOfQueue = createQueue(summaryFields, requests, views);
 
 const present = <Request extends RequestSummary>({ now }: Call, request: Request) =>
   Object.assign(request, { state: requestStateAt(request, now) });
-
-export const mayReadRequest = async (call: Call, id: string) =>
-  (await selectRequest(call, { id })).some(request => sideOf(call.member, request));
 
 export async function loadRequest(call: Call, id: string): Promise<ServiceRequest> {
   const { side, ...request } = present(call, withSide(call, await selectRequest(call, { id })));

@@ -6,10 +6,10 @@ import { dayIn } from '@domain/rules/college-time';
 import { answerNames } from '@domain/rules/roll-calls';
 import { ascending, paged, wholeList } from '@server/platform/database/paging';
 import { arg } from '@server/platform/database/prepared';
-import { countOf, lookUp } from '@server/platform/database/presented';
+import { countOf } from '@server/platform/database/presented';
 import { holdsEveryWord } from '@server/platform/database/search';
 import { csvAnswer } from '@server/platform/http/csv';
-import { personFields } from '../accounts/person';
+import { nameOf, personFields } from '../accounts/person';
 import { users } from '../accounts/tables';
 import { pushTokens } from '../notifications/tables';
 import { loadBoard, type BoardCall } from './queries';
@@ -24,7 +24,7 @@ const entryFields = {
   answer: entries.answer,
   note: entries.note,
   answeredAt: entries.answeredAt,
-  markedBy: lookUp(users.name, users, eq(users.id, entries.markedById)),
+  markedBy: nameOf(entries.markedById),
   hasDevice: sql<boolean>`(${arg('hasRelay')} and ${deviceCount} > 0)`,
 };
 

@@ -62,6 +62,10 @@ export function jsonOf<Given extends Fields>(fields: Given) {
 export const lookUp = <Given extends Field>(field: Given, table: Table, where: SQL | undefined) =>
   sql<ValueOf<Given> | null>`(select ${valueOf(field)} from ${table} where ${where})`;
 
+/** For `eq(id, anyIn(…))`, when there are few. Unlike a join, it always finds them first. */
+export const anyIn = (column: Column, table: Table, where: SQL | undefined) =>
+  sql`any(array(select ${column} from ${table} where ${where}))`;
+
 export const countOf = (table: Table, where: SQL | undefined = sql`true`) =>
   sql<number>`(select count(*)::int from ${table} where ${where})`;
 

@@ -1,20 +1,22 @@
 // A CSV download that opens cleanly in Excel, where typed text never becomes a formula.
 
-import { stringify } from 'csv-stringify/sync';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { stringify, type Options } from 'csv-stringify/sync';
 import { formatIn } from '@domain/rules/college-time';
 import type { Scope } from '../scope';
 import type { RawAnswer } from './handlers';
+
+// Other requests are served between turns.
+const ROWS_A_TURN = 200;
 
 /** `columns` gives each heading its cell. An instant is written in the college's time. */
 export function csvAnswer<Row>(
   { college }: Scope,
   fileName: string,
   rows: Row[],
-  columns: Record<string, (row: Row) => string | number | boolean | Date | null | undefined>
+  columns: Record<string, (row: Row) => string | number | boolean | Date | null>
 ): RawAnswer {
-  const cells = rows.map(row => Object.values(columns).map(cellOf => cellOf(row)));
-  const text = stringify([Object.keys(columns), ...cells], {
-    bom: true,
+  const options: Options = {
     escape_formulas: true,
     quoted_string: true,
     record_delimiter: 'windows',
@@ -22,6 +24,14 @@ export function csvAnswer<Row>(
       boolean: value => ({ value: value ? 'Yes' : 'No', quoted: true }),
       date: instant => formatIn(college.timeZone, instant, 'yyyy-MM-dd HH:mm'),
     },
-  });
-  return response => void response.attachment(fileName).send(text);
+  };
+  const cellsOf = (row: Row) => Object.values(columns).map(cellOf => cellOf(row));
+  return async response => {
+    let text = stringify([Object.keys(columns)], { ...options, bom: true });
+    for (let start = 0; start < rows.length; start += ROWS_A_TURN) {
+      text += stringify(rows.slice(start, start + ROWS_A_TURN).map(cellsOf), options);
+      await nextTurn();
+    }
+    response.attachment(fileName).send(text);
+  };
 }
