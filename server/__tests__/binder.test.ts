@@ -1,6 +1,7 @@
 import { expect } from 'vitest';
 import { contract } from '@domain/contract';
 import { apiClient } from '../../dev/api-client';
+import { startDevServer } from '../../dev/server/dev-server';
 import { listen, refusal, statusOf, test } from './college';
 
 const news = { title: 'Formal dinner', body: 'Gowns, please.', status: 'published' };
@@ -99,6 +100,22 @@ test('socket events cross servers, and signing out closes the socket', async ({
   await resident.call('DELETE /auth/session');
   await expect.poll(() => socket.connected).toBe(false);
   await expect(listen(college, resident)).rejects.toThrow('signed_out');
+});
+
+test('a server that stops still sends its last events to the others', async ({
+  college,
+  resident,
+  staff,
+}) => {
+  const { events } = await listen(college, resident);
+  const leaving = await startDevServer(college.databaseUrl);
+  const sent = [];
+  while (sent.length < 3) {
+    const { id } = await apiClient(leaving.origin, staff.token).call('POST /news', { body: news });
+    sent.push(['feed:updated', { newsId: id }]);
+  }
+  await leaving.stop();
+  await expect.poll(() => events).toEqual(expect.arrayContaining(sent));
 });
 
 test('a roster under a used key is never reported as imported when it was not', async ({

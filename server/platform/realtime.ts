@@ -98,7 +98,7 @@ export function createRealtime(pool: Pool, authenticate: Authenticate, log: Log)
     async close() {
       await io.close();
       hints.flush();
-      lent.close();
+      await lent.close();
     },
   };
 }

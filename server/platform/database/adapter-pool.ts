@@ -1,6 +1,7 @@
 // Lends the pool to the Socket.IO adapter. Left alone, the adapter never gives back a listening
 // connection that drops, or one that arrives as it closes, and the pool would run dry or never end.
 
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Pool } from 'pg';
 
 export function poolForAdapter(pool: Pool, onListeningAgain: () => void) {
@@ -28,9 +29,19 @@ export function poolForAdapter(pool: Pool, onListeningAgain: () => void) {
     return client.once('end', releaseOnce);
   }
 
-  function close() {
+  const unanswered = new Set<Promise<unknown>>();
+  function query(text: string, values?: unknown[]) {
+    const answer = pool.query(text, values).finally(() => unanswered.delete(answer));
+    unanswered.add(answer);
+    return answer;
+  }
+
+  /** Waits for the last events to go, since a pool that ends drops the queries still queued. */
+  async function close() {
     closed = true;
     giveBack?.();
+    // A large event's second query follows its first.
+    for (await nextTurn(); unanswered.size; await nextTurn()) await Promise.allSettled(unanswered);
   }
-  return { pool: { query: pool.query.bind(pool), connect } as Pool, close };
+  return { pool: { query, connect } as Pool, close };
 }
