@@ -5,6 +5,7 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 import type { ProviderSettings } from '@server/features/sign-in/provider';
+import { scripts } from '../../package.json';
 import { devCollege } from '../college';
 
 export const productionEnv = (databaseUrl: string, login: ProviderSettings) => ({
@@ -24,9 +25,9 @@ export const productionEnv = (databaseUrl: string, login: ProviderSettings) => (
 export const runCommand = (args: string[], env = {}) =>
   promisify(execFile)(process.execPath, args, { env: env as NodeJS.ProcessEnv });
 
-/** Resolves once the script prints a line of JSON with its `port`. */
-export async function startProcess(env: Record<string, string>, script = 'dist/server/main.js') {
-  const child = spawn(process.execPath, [script], {
+/** Runs a script, or what `npm start` runs. Resolves once that prints a line of JSON with its `port`. */
+export async function startProcess(env: Record<string, string>, script?: string) {
+  const child = spawn(process.execPath, script ? [script] : scripts.start.split(' ').slice(1), {
     env: { ...process.env, TZ: 'UTC', ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
