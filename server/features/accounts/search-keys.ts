@@ -1,7 +1,7 @@
 // What a member can be found by. Each key starts with a letter that says what it is:
 // n name, s slip in a name, d role or department, w whole room, r part of a room, e address.
 
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { forEveryWord, typedWords } from '@server/platform/database/search';
 
 export type Searcher = 'resident' | 'staff' | 'admin';
@@ -33,6 +33,9 @@ const privateTerms = {
   staff: sql`'|r' || word || ':*'`,
   admin: sql`'|r' || word || ':*|e' || word || ':*'`,
 };
+
+export const nameOrRoomStarting = (word: SQL) =>
+  sql`('n' || ${word} || ':*|r' || ${word} || ':*')::tsquery`;
 
 /** The queries for what was typed, from the closest kind of match to the loosest. */
 export function memberQueries(searcher: Searcher) {

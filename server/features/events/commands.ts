@@ -83,7 +83,8 @@ async function changeSession(tx: Tx, before: EventRow, change: Omit<EventChange,
   await updateEvent(tx, after).catch(refuseUnknownPlace);
   const isCancelled = after.status === 'cancelled';
   if (isCancelled) await cancelEveryPlace(tx, after);
-  if (isCancelled || after.waitlistCount) await settleSeats(tx, after);
+  const seatsMayMove = isCancelled || after.waitlistCount || after.capacity !== before.capacity;
+  if (seatsMayMove) await settleSeats(tx, after);
   return { after, news, userIds: holders.map(({ id }) => id) };
 }
 

@@ -1,20 +1,19 @@
-import { and, eq, not, sql } from 'drizzle-orm';
+import { and, eq, max, not } from 'drizzle-orm';
 import { ascending, paged } from '@server/platform/database/paging';
 import { arg } from '@server/platform/database/prepared';
-import { lookUp, presented } from '@server/platform/database/presented';
+import { isoText, lookUp, presented } from '@server/platform/database/presented';
 import { found } from '@server/platform/http/refusal';
 import type { Scope } from '@server/platform/scope';
 import { forums, threads } from './tables';
 
-const latestThread = sql`${and(eq(threads.forumId, forums.id), not(threads.hidden))}
-  order by ${threads.lastPostAt} desc limit 1`;
+const itsShownThreads = and(eq(threads.forumId, forums.id), not(threads.hidden));
 
 const forumFields = {
   id: forums.id,
   name: forums.name,
   description: forums.description,
   order: forums.order,
-  lastPostAt: lookUp(threads.lastPostAt, threads, latestThread),
+  lastPostAt: lookUp(isoText(max(threads.lastPostAt)), threads, itsShownThreads),
 };
 
 const selectForum = presented(forumFields, select =>

@@ -38,9 +38,8 @@ const askToAnswer = (tx: Tx, userIds: string[], { id, message }: RollCall, title
 
 async function listWhoLivesIn({ db }: Tx, rollCallId: string) {
   const { rows } = await db.execute<{ id: string }>(sql`
-    insert into ${entries} (roll_call_id, user_id, room, search_words, position)
-    select ${rollCallId}, id, room, concat_ws(' ', sort_name, search_form(room)),
-      row_number() over (order by room collate room_order, name)
+    insert into ${entries} (roll_call_id, user_id, room, position)
+    select ${rollCallId}, id, room, row_number() over (order by room collate room_order, name)
     from ${users} where active and (role = 'resident' or room is not null)
     returning user_id as id`);
   return rows.map(row => row.id);

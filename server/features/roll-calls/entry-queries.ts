@@ -7,9 +7,10 @@ import { answerNames } from '@domain/rules/roll-calls';
 import { ascending, paged, wholeList } from '@server/platform/database/paging';
 import { arg } from '@server/platform/database/prepared';
 import { countOf } from '@server/platform/database/presented';
-import { holdsEveryWord } from '@server/platform/database/search';
+import { holdsEveryWord, searchForm, typedWords } from '@server/platform/database/search';
 import { csvAnswer } from '@server/platform/http/csv';
 import { nameOf, personFields } from '../accounts/person';
+import { nameOrRoomStarting } from '../accounts/search-keys';
 import { users } from '../accounts/tables';
 import { pushTokens } from '../notifications/tables';
 import { loadBoard, type BoardCall } from './queries';
@@ -36,8 +37,14 @@ const pageWhere = (which?: SQL) =>
       .where(and(eq(entries.rollCallId, arg('rollCallId')), which, after))
   );
 
+// The first word narrows the list cheaply, before any member's row is read.
+const firstWord = sql`(select (${typedWords})[1])`;
+const mayMatch = sql`(strpos(lower(${entries.room} collate "C"), ${firstWord}) > 0 or ${entries.userId} in (
+  select ${users.id} from ${users} where ${users.searchKeys} @@ ${nameOrRoomStarting(firstWord)}))`;
+const matches = holdsEveryWord(searchForm(sql`concat_ws(' ', ${users.name}, ${entries.room})`));
+
 const pageOfAll = pageWhere();
-const pageOfMatches = pageWhere(holdsEveryWord(entries.searchWords));
+const pageOfMatches = pageWhere(and(mayMatch, matches));
 
 export async function listEntries(call: BoardCall, rollCallId: string, query: SearchQuery) {
   const hasRelay = call.runtime.push !== null;

@@ -41,8 +41,6 @@ export const rollCallEntries = pgTable(
       .references(() => rollCalls.id),
     userId: memberId().notNull(),
     room: text(),
-    /** Their name and room, in search form. */
-    searchWords: text().notNull(),
     /** The order of rooms, in which E9 comes before E10. */
     position: integer().notNull(),
     answer: rollCallAnswer(),

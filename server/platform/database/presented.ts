@@ -18,11 +18,11 @@ export interface Preparable {
   prepare(name: string): unknown;
 }
 
-/** An instant reads as `toISOString` writes it. */
-const valueOf = (field: Field) =>
-  is(field, PgTimestamp)
-    ? sql`to_char(${field} at time zone interval '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
-    : sql`${field}`;
+/** As `toISOString` writes it. A column of instants gets this by itself. */
+export const isoText = (instant: SQLWrapper) =>
+  sql<string>`to_char(${instant} at time zone interval '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+const valueOf = (field: Field) => (is(field, PgTimestamp) ? isoText(field) : sql`${field}`);
 
 /** Selects each value under its own name. */
 export const named = <Name extends string, Value extends SQLWrapper>(

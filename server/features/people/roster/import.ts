@@ -44,6 +44,8 @@ async function save({ db }: Tx, added: Listed[], changed: Listed[]) {
       set (name, role, room, department) = (listed.name, listed.role, listed.room, listed.department)
       from ${asTable(changed)} where ${users.id} = listed.id`
   );
+  // The statements' plans were made for the college as it was, which may have been nearly empty.
+  await db.execute(sql`analyze ${users}`);
 }
 
 export const previewRoster = async (scope: Scope, rows: RosterRow[]) =>

@@ -144,3 +144,16 @@ test('a push that is still unsent when it ends is never sent', async ({
   expect(await college.pushes()).toEqual([]);
   expect(await titlesFor(resident)).toEqual(['Roll call: are you safe?']);
 });
+
+test('the board is searched by present name and any part of a room', async ({
+  neighbour,
+  staff,
+  admin,
+}) => {
+  const params = await start(staff);
+  await admin.call('PATCH /users/:id', { params: neighbour, body: { name: 'Zoë Porter' } });
+  const namesFor = async q => (await entriesOf(staff, params, { q })).map(({ name }) => name);
+  for (const q of ['port', 'zoe 208', '208 zoe', 'E208'])
+    expect(await namesFor(q)).toEqual(['Zoë Porter']);
+  for (const q of ['linh', 'zoe 214']) expect(await namesFor(q)).toEqual([]);
+});

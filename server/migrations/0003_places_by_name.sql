@@ -1,0 +1,1 @@
+CREATE INDEX "places_by_name" ON "places" USING btree ("search_name","id");
