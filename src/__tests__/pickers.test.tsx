@@ -4,7 +4,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { act, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { Linking, Platform } from 'react-native';
-import { DateTimeInput } from '@/components/ui/DateTimeInput';
+import { DateTimeInput } from '@/components/form/DateTimeInput';
 import { download, http } from '@/services/http.service';
 import { useFeedback } from '@/store/feedback.store';
 import { openApp, sees, server, tap } from './app';

@@ -3,6 +3,7 @@
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import type { Person } from '@domain/contract/fields';
+import { type FieldProps } from '@/components/form';
 import {
   Avatar,
   Button,
@@ -15,7 +16,6 @@ import {
   SearchBox,
   Segments,
   Text,
-  type FieldProps,
 } from '@/components/ui';
 import { useMe } from '@/hooks/useMe';
 import { useStaffSearch } from '@/hooks/useQueues';

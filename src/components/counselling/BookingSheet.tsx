@@ -3,7 +3,8 @@
 import { useState } from 'react';
 import type { Slot } from '@domain/contract/counselling';
 import { isShortNotice, noticeRule } from '@domain/rules/counselling';
-import { Button, Byline, Notice, Sheet, Text, TextField } from '@/components/ui';
+import { TextField } from '@/components/form';
+import { Button, Byline, Notice, Sheet, Text } from '@/components/ui';
 import { useCounsellingActions } from '@/hooks/useCounselling';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { dayAndTime } from '@/lib/dates';

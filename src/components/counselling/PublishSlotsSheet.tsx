@@ -3,8 +3,8 @@
 import { useWatch } from 'react-hook-form';
 import { shiftDay } from '@domain/rules/college-time';
 import { counted } from '@domain/rules/text';
-import { Button, DateTimeField, Sheet, TextField } from '@/components/ui';
-import { FieldPair } from '@/components/ui/FieldPair';
+import { DateTimeField, FieldPair, TextField } from '@/components/form';
+import { Button, Sheet } from '@/components/ui';
 import { useCounsellingActions } from '@/hooks/useCounselling';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { today } from '@/lib/dates';

@@ -5,16 +5,8 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { CollegeDocument } from '@domain/contract/documents';
 import { documentSections, isAlwaysSaved } from '@domain/rules/documents';
-import {
-  Button,
-  MarkdownField,
-  Notice,
-  Screen,
-  Scroll,
-  Segments,
-  SelectField,
-  TextField,
-} from '@/components/ui';
+import { MarkdownField, SelectField, TextField } from '@/components/form';
+import { Button, Notice, Screen, Scroll, Segments } from '@/components/ui';
 import { useDocumentActions } from '@/hooks/useDocuments';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { usePdfUpload } from '@/hooks/usePdfUpload';

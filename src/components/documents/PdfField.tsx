@@ -3,7 +3,8 @@
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import type { StoredFile } from '@domain/contract/files';
-import { Button, Field, Group, ProgressBar, Row, type FieldProps } from '@/components/ui';
+import { type FieldProps } from '@/components/form';
+import { Button, Field, Group, ProgressBar, Row } from '@/components/ui';
 import type { PdfUpload } from '@/hooks/usePdfUpload';
 import { fileSize } from '@/lib/document-labels';
 import { messageOf } from '@/lib/failure';

@@ -3,7 +3,8 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import type { PdfRef } from 'react-native-pdf';
-import { Button, IconButton, Inline, Placeholder, Sheet, Text, TextField } from '@/components/ui';
+import { TextField } from '@/components/form';
+import { Button, IconButton, Inline, Placeholder, Sheet, Text } from '@/components/ui';
 import { column } from '@/components/ui/Scroll';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { fieldProblem } from '@/lib/failure';

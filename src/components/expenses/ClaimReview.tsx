@@ -2,7 +2,8 @@
 
 import type { Expense } from '@domain/contract/expenses';
 import { expenseActions } from '@domain/rules/expenses';
-import { Button, Buttons, Card, TextField } from '@/components/ui';
+import { TextField } from '@/components/form';
+import { Button, Buttons, Card } from '@/components/ui';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { useClaimActions } from '@/hooks/useExpenses';
 import { ask, toast } from '@/store/feedback.store';

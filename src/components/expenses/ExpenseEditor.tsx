@@ -2,16 +2,8 @@
 
 import { router } from 'expo-router';
 import { dollars, MOST_CLAIM_CENTS } from '@domain/rules/money';
-import {
-  Button,
-  Buttons,
-  DateTimeField,
-  ProgressBar,
-  Screen,
-  Scroll,
-  SelectField,
-  TextField,
-} from '@/components/ui';
+import { DateTimeField, SelectField, TextField } from '@/components/form';
+import { Button, Buttons, ProgressBar, Screen, Scroll } from '@/components/ui';
 import { useExpenseForm } from '@/hooks/useExpenseForm';
 import { askToDelete } from '@/lib/questions';
 import { choicesOf, expenseLooks } from '@/lib/service-labels';

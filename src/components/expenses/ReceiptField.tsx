@@ -1,7 +1,8 @@
 // A draft's receipt: a photo or a PDF.
 
 import { useController, type Control } from 'react-hook-form';
-import { AddTile, Field, Group, IconButton, Inline, Row, ZoomablePhoto } from '@/components/ui';
+import { AddTile } from '@/components/form';
+import { Field, Group, IconButton, Inline, Row, ZoomablePhoto } from '@/components/ui';
 import type { ReceiptSource } from '@/hooks/useExpenseForm';
 import { useReceiptUrl } from '@/hooks/useReceipts';
 import type { DraftReceipt, ExpenseValues } from '@/store/drafts.store';

@@ -1,7 +1,8 @@
 // Adds a forum, or changes one's name and description.
 
 import type { Forum } from '@domain/contract/forums';
-import { Button, Sheet, TextField } from '@/components/ui';
+import { TextField } from '@/components/form';
+import { Button, Sheet } from '@/components/ui';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { useForumActions } from '@/hooks/useForums';
 

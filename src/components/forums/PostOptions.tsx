@@ -2,7 +2,8 @@
 
 import { useState } from 'react';
 import type { Post } from '@domain/contract/forums';
-import { ActionSheet, Button, Sheet, Text, TextField } from '@/components/ui';
+import { TextField } from '@/components/form';
+import { ActionSheet, Button, Sheet, Text } from '@/components/ui';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { usePostActions } from '@/hooks/useThread';
 import { askToDelete } from '@/lib/questions';

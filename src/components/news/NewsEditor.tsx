@@ -5,17 +5,8 @@ import { useWatch } from 'react-hook-form';
 import type { NewsItem, NewsStatus } from '@domain/contract/news';
 import { fileUrl } from '@domain/rules/addresses';
 import { limits } from '@domain/rules/limits';
-import {
-  Button,
-  Buttons,
-  Group,
-  MarkdownField,
-  PhotosField,
-  Screen,
-  Scroll,
-  SwitchField,
-  TextField,
-} from '@/components/ui';
+import { MarkdownField, PhotosField, SwitchField, TextField } from '@/components/form';
+import { Button, Buttons, Group, Screen, Scroll } from '@/components/ui';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { usePhotoUploads } from '@/hooks/useFiles';
 import { useNewsActions } from '@/hooks/useNews';

@@ -3,7 +3,8 @@
 import { useState } from 'react';
 import type { User } from '@domain/contract/people';
 import { roleNames, roles } from '@domain/rules/roles';
-import { Button, SelectField, Sheet, TextField } from '@/components/ui';
+import { SelectField, TextField } from '@/components/form';
+import { Button, Sheet } from '@/components/ui';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { usePeopleActions } from '@/hooks/usePeople';
 import { toast } from '@/store/feedback.store';

@@ -2,7 +2,8 @@
 
 import type { ServiceRequest } from '@domain/contract/requests';
 import { closingTime, type RequestState } from '@domain/rules/requests';
-import { Button, Buttons, Card, Notice, Select, TextField } from '@/components/ui';
+import { TextField } from '@/components/form';
+import { Button, Buttons, Card, Notice, Select } from '@/components/ui';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { useAllStaff } from '@/hooks/useQueues';
 import { useRequestActions } from '@/hooks/useRequests';

@@ -1,7 +1,8 @@
 // Starts a roll call, after confirming.
 
 import { router } from 'expo-router';
-import { Button, Sheet, TextField } from '@/components/ui';
+import { TextField } from '@/components/form';
+import { Button, Sheet } from '@/components/ui';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { useStartRollCall } from '@/hooks/useRollCalls';
 import { ask } from '@/store/feedback.store';

@@ -1,7 +1,8 @@
 // Adds, changes or removes an emergency contact.
 
 import type { EmergencyContact } from '@domain/contract/duty';
-import { Button, Sheet, TextField } from '@/components/ui';
+import { TextField } from '@/components/form';
+import { Button, Sheet } from '@/components/ui';
 import { useContactActions } from '@/hooks/useDuty';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { askToRemove } from '@/lib/questions';

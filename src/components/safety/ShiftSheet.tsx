@@ -3,16 +3,8 @@
 import { useWatch } from 'react-hook-form';
 import type { Shift } from '@domain/contract/duty';
 import { shiftDay } from '@domain/rules/college-time';
-import {
-  Button,
-  DateTimeField,
-  Group,
-  FieldPair,
-  SelectField,
-  Sheet,
-  SwitchField,
-  TextField,
-} from '@/components/ui';
+import { DateTimeField, FieldPair, SelectField, SwitchField, TextField } from '@/components/form';
+import { Button, Group, Sheet } from '@/components/ui';
 import { useShiftActions } from '@/hooks/useDuty';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { useMe } from '@/hooks/useMe';

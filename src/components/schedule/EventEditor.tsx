@@ -5,15 +5,8 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { CollegeEvent } from '@domain/contract/events';
 import { eventKinds } from '@domain/rules/events';
-import {
-  Button,
-  Group,
-  Screen,
-  Scroll,
-  SelectField,
-  SwitchField,
-  TextField,
-} from '@/components/ui';
+import { SelectField, SwitchField, TextField } from '@/components/form';
+import { Button, Group, Screen, Scroll } from '@/components/ui';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { useEventActions } from '@/hooks/useEvents';
 import { useGoBack } from '@/hooks/useGoBack';

@@ -2,8 +2,8 @@
 
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { counted } from '@domain/rules/text';
-import { DateTimeField, Field, Group, SwitchField, SwitchRow } from '@/components/ui';
-import { FieldPair } from '@/components/ui/FieldPair';
+import { DateTimeField, FieldPair, SwitchField } from '@/components/form';
+import { Field, Group, SwitchRow } from '@/components/ui';
 import { longDay } from '@/lib/dates';
 import { weeklyDays, type EventValues } from './event-form';
 

@@ -1,18 +1,9 @@
 // The frame of a form field: its label above, and its hint or error below.
 
 import type { ReactNode } from 'react';
-import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { fonts, radius, size, space, themedStyles } from '@/theme';
 import { Column } from './Layout';
 import { Text } from './Text';
-
-/** The props of a field that edits one value of a form from `useEntryForm`. */
-export interface FieldProps<Values extends FieldValues, Value> {
-  control: Control<Values>;
-  name: FieldPathByValue<Values, Value>;
-  label: string;
-  hint?: string;
-}
 
 export function Field({
   label,

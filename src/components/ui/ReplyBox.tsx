@@ -9,7 +9,7 @@ import { IconButton } from './Button';
 import { Field } from './Field';
 import { Inline } from './Layout';
 import { Notice } from './Notice';
-import { TextBox } from './TextField';
+import { TextBox } from './TextBox';
 
 const CHARACTERS_PER_ROW = 32;
 

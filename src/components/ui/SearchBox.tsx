@@ -6,7 +6,7 @@ import { limits } from '@domain/rules/limits';
 import { size, space } from '@/theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
-import { TextBox } from './TextField';
+import { TextBox } from './TextBox';
 
 const PAUSE_MS = 200;
 

@@ -2,13 +2,12 @@
 
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
 import { Platform, StyleSheet, View, type TextStyle } from 'react-native';
 import { useAction } from '@/hooks/useAction';
 import { space, usePalette } from '@/theme';
 import { Button } from './Button';
 import type { Choice } from './Chips';
-import { Field, useFieldStyles, type FieldProps } from './Field';
+import { Field, useFieldStyles } from './Field';
 import { Icon } from './Icon';
 import { PickerButton } from './PickerButton';
 import { Sheet } from './Sheet';
@@ -89,25 +88,6 @@ export function Select(props: Props) {
     <Field label={props.label} hint={props.hint} error={props.error}>
       <Control {...props} onChange={run} />
     </Field>
-  );
-}
-
-export function SelectField<Values extends FieldValues>({
-  control,
-  name,
-  ...rest
-}: FieldProps<Values, string> & Pick<Props, 'choices'>) {
-  const {
-    field: { value, onChange },
-    fieldState: { error },
-  } = useController({ control, name });
-  return (
-    <Select
-      {...rest}
-      value={value}
-      onChange={chosen => void onChange(chosen)}
-      error={error?.message}
-    />
   );
 }
 

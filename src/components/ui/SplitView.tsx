@@ -35,7 +35,7 @@ export function SplitView({ list, detail, unselected }: Props) {
   const focus = useTakeFocus(useLocalSearchParams().selected);
   return (
     <View style={styles.split}>
-      <View style={wide ? styles.list : styles.rest}>{list}</View>{' '}
+      <View style={wide ? styles.list : styles.rest}>{list}</View>
       {wide && (
         <View {...focus} style={[styles.rest, focus.style]}>
           {detail || <Placeholder {...unselected} />}

@@ -1,9 +1,7 @@
 // A row that turns something on or off. The whole row is the switch.
 
-import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { radius, themedStyles } from '@/theme';
-import type { FieldProps } from './Field';
 import { Row, type RowProps } from './Row';
 import { Touchable } from './Touchable';
 
@@ -33,26 +31,6 @@ export function SwitchRow({ value, onChange, ...row }: Props) {
         />
       )}
     </Touchable>
-  );
-}
-
-export function SwitchField<Values extends FieldValues>({
-  control,
-  name,
-  label,
-  hint,
-}: FieldProps<Values, boolean>) {
-  const {
-    field: { value, onChange },
-    fieldState: { error },
-  } = useController({ control, name });
-  return (
-    <SwitchRow
-      title={label}
-      caption={error?.message ?? hint}
-      value={value}
-      onChange={on => void onChange(on)}
-    />
   );
 }
 

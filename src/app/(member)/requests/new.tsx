@@ -2,16 +2,8 @@
 
 import { router } from 'expo-router';
 import { MOST_REQUEST_PHOTOS } from '@domain/rules/requests';
-import {
-  Button,
-  Group,
-  PhotosField,
-  Screen,
-  Scroll,
-  SelectField,
-  SwitchField,
-  TextField,
-} from '@/components/ui';
+import { PhotosField, SelectField, SwitchField, TextField } from '@/components/form';
+import { Button, Group, Screen, Scroll } from '@/components/ui';
 import { useRequestForm } from '@/hooks/useRequestForm';
 import { choicesOf, requestLooks } from '@/lib/service-labels';
 import { toast } from '@/store/feedback.store';

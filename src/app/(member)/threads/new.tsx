@@ -2,7 +2,8 @@
 
 import { router, useLocalSearchParams } from 'expo-router';
 import type { Forum } from '@domain/contract/forums';
-import { Button, Screen, ScreenFor, Scroll, SelectField, TextField } from '@/components/ui';
+import { SelectField, TextField } from '@/components/form';
+import { Button, Screen, ScreenFor, Scroll } from '@/components/ui';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { useForums, useStartThread } from '@/hooks/useForums';
 

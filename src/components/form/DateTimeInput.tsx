@@ -5,10 +5,8 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { clockIn, dayIn, formatIn } from '@domain/rules/college-time';
+import { Button, PickerButton, Sheet } from '@/components/ui';
 import { today } from '@/lib/dates';
-import { Button } from './Button';
-import { PickerButton } from './PickerButton';
-import { Sheet } from './Sheet';
 
 export interface DateTimeInputProps {
   /** A date is `YYYY-MM-DD` and a time is `HH:mm`. Either may be empty. */

@@ -1,8 +1,9 @@
 // A form's day (`YYYY-MM-DD`) or wall-clock time (`HH:mm`). `instantOf` joins the two.
 
 import { useController, type FieldValues } from 'react-hook-form';
+import { Field } from '@/components/ui';
 import { DateTimeInput } from './DateTimeInput';
-import { Field, type FieldProps } from './Field';
+import type { FieldProps } from './field-props';
 
 export function DateTimeField<Values extends FieldValues>({
   control,

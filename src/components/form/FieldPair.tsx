@@ -2,8 +2,8 @@
 
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Column, Inline } from '@/components/ui';
 import { useIsLargeText } from '@/theme';
-import { Column, Inline } from './Layout';
 
 export function FieldPair({ children }: { children: [ReactNode, ReactNode] }) {
   if (useIsLargeText()) return <Column>{children}</Column>;

@@ -3,17 +3,20 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, type TextInput } from 'react-native';
+import {
+  Button,
+  Card,
+  Field,
+  Icon,
+  Inline,
+  Markdown,
+  Text,
+  TextBox,
+  Touchable,
+} from '@/components/ui';
 import { prefixLines, wrapSelection, type Editing } from '@/lib/markdown-editing';
 import { fonts, size } from '@/theme';
-import { Button } from './Button';
-import { Card } from './Card';
-import { Field, type FieldProps } from './Field';
-import { Icon } from './Icon';
-import { Inline } from './Layout';
-import { Markdown } from './Markdown';
-import { Text } from './Text';
-import { TextBox } from './TextField';
-import { Touchable } from './Touchable';
+import type { FieldProps } from './field-props';
 
 const letter = (glyph: string, fontFamily: string) => (
   <Text variant="section" aria-hidden style={{ fontFamily }}>

@@ -1,9 +1,9 @@
 // The browser's own date or time input.
 
 import { useColorScheme, View } from 'react-native';
+import { useFieldStyles } from '@/components/ui';
 import { fonts, space, usePalette } from '@/theme';
 import type { DateTimeInputProps } from './DateTimeInput';
-import { useFieldStyles } from './Field';
 
 export function DateTimeInput({ mode, label, value, invalid, onChange }: DateTimeInputProps) {
   const field = useFieldStyles();

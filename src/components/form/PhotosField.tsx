@@ -3,17 +3,21 @@
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
+import {
+  Field,
+  Icon,
+  IconButton,
+  Inline,
+  ProgressBar,
+  Text,
+  Touchable,
+  ZoomablePhoto,
+  type IconName,
+} from '@/components/ui';
 import type { PhotoUploads } from '@/hooks/useFiles';
 import { messageOf } from '@/lib/failure';
 import { radius, space, themedStyles } from '@/theme';
-import { IconButton } from './Button';
-import { Field, type FieldProps } from './Field';
-import { Icon, type IconName } from './Icon';
-import { Inline } from './Layout';
-import { ProgressBar } from './ProgressBar';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
-import { ZoomablePhoto } from './ZoomablePhoto';
+import type { FieldProps } from './field-props';
 
 interface AttachedPhoto {
   id: string;

@@ -1,0 +1,32 @@
+// A form's text.
+
+import { useController, type FieldValues } from 'react-hook-form';
+import type { TextInputProps } from 'react-native';
+import { Field, TextBox } from '@/components/ui';
+import type { FieldProps } from './field-props';
+
+/** Sets no `maxLength`, which would silently cut pasted text: the server says when it is too long. */
+export function TextField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  ...rest
+}: FieldProps<Values, string> & Omit<TextInputProps, 'maxLength'>) {
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  return (
+    <Field label={label} hint={hint} error={error?.message}>
+      <TextBox
+        ref={ref}
+        label={label}
+        value={value}
+        onChangeText={onChange}
+        invalid={Boolean(error)}
+        {...rest}
+      />
+    </Field>
+  );
+}
