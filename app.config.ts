@@ -1,5 +1,7 @@
 // The app's identity, permissions and build settings.
 
+import { readdirSync } from 'node:fs';
+import { join, sep } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 
 const { API_URL, APP_ID = 'au.verandah.app', BUILD_NUMBER = '1' } = process.env;
@@ -13,6 +15,12 @@ if (NODE_ENV === 'production' && API_URL !== '' && !usesTls) {
     `A production phone build needs API_URL to be the server's https address, such as https://verandah.example.edu.au. It is ${API_URL ?? 'not set'}.`
   );
 }
+
+// The web app must know every route before it has their code. See src/lib/routes.web.ts.
+const routeFiles = readdirSync(join(__dirname, 'src/app'), { recursive: true, encoding: 'utf8' })
+  .filter(file => file.endsWith('.tsx'))
+  .map(file => `./${file.replaceAll(sep, '/')}`)
+  .sort();
 
 const config: ExpoConfig = {
   name: 'Verandah',
@@ -48,7 +56,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png', lang: 'en-AU', themeColor: teal },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: 'production' }, sitemap: false }],
+    ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 140, backgroundColor: teal }],
     ['expo-notifications', { icon: './assets/mark.png', color: teal }],
     '@rnmapbox/maps',
@@ -72,7 +80,7 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  extra: { apiUrl: API_URL, mapboxToken: MAPBOX_TOKEN },
+  extra: { apiUrl: API_URL, mapboxToken: MAPBOX_TOKEN, routeFiles },
 };
 
 export default config;

@@ -1,7 +1,9 @@
+const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = {
-  ...getDefaultConfig(__dirname),
-  // These are written into the web bundle, and Metro's cache wouldn't notice them change.
-  cacheVersion: [process.env.API_URL, process.env.MAPBOX_TOKEN].join(),
-};
+const config = getDefaultConfig(__dirname);
+
+// These are written into the web bundle, and Metro's cache wouldn't notice them change.
+config.cacheVersion = JSON.stringify(getConfig(__dirname, { skipPlugins: true }).exp.extra);
+
+module.exports = config;

@@ -121,13 +121,13 @@ test("a screen that can't be drawn or downloaded says so, and can be left or ret
 test('a first visit that is cut off halfway is not left blank', async ({ open, consoleErrors }) => {
   const page = await open('staff', '/manage', { serviceWorkers: 'block' });
   await expect(title(page, 'Manage')).toBeVisible();
-  await page.route('**/_layout-*.js', route => route.abort());
+  await page.route('**/all-routes-*.js', route => route.abort());
   await page.reload();
   await expect(title(page, 'Something went wrong')).toBeVisible();
   await page.unrouteAll();
   await button(page, 'Back to the feed').click();
   await expect(title(page, 'Feed')).toBeVisible();
-  expect(consoleErrors.splice(0).filter(error => !error.includes('_layout-'))).toEqual([]);
+  expect(consoleErrors.splice(0).filter(error => !error.includes('all-routes-'))).toEqual([]);
 });
 
 test('a sheet still works when its sliding panel fails to download', async ({ open }) => {

@@ -21,7 +21,7 @@ const expo = (command, settings) =>
   });
 
 beforeAll(async () => {
-  for (const name of ['app.config.ts', 'package.json', 'assets', 'src/index.tsx'])
+  for (const name of ['app.config.ts', 'package.json', 'assets', 'src'])
     cpSync(name, join(project, name), { recursive: true });
   symlinkSync(resolve('node_modules'), join(project, 'node_modules'));
   await expo('prebuild --no-install', { API_URL: 'https://verandah.example', BUILD_NUMBER: '7' });

@@ -1,0 +1,3 @@
+// Every route, with its code.
+
+export const routes = require.context('../app');
