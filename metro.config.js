@@ -5,5 +5,6 @@ const config = getDefaultConfig(__dirname);
 
 // These are written into the web bundle, and Metro's cache wouldn't notice them change.
 config.cacheVersion = JSON.stringify(getConfig(__dirname, { skipPlugins: true }).exp.extra);
+config.transformer.minifierPath = require.resolve('./scripts/minifier');
 
 module.exports = config;
