@@ -1,9 +1,9 @@
 // What must be ready before the first screen, and the watch on the connection.
 
-import NetInfo from '@react-native-community/netinfo';
 import { useFonts } from 'expo-font';
 import { useEffect } from 'react';
 import { callRoute } from '@/services/api.service';
+import { watchNetwork } from '@/services/network.service';
 import { queryClient } from '@/services/queries.service';
 import { restoreSession, revokeOldToken } from '@/services/session.service';
 import { setOffline, useConnection } from '@/store/connection.store';
@@ -13,9 +13,6 @@ import { useForegroundCount } from './useForeground';
 
 const PROBE_EVERY_MS = 3000;
 
-// By default NetInfo keeps asking a Google host whether the internet is there.
-NetInfo.configure({ reachabilityShouldRun: () => false });
-
 /** The HTTP client notes the outcome. */
 const probeServer = () => void callRoute('GET /health', {}).catch(() => {});
 
@@ -24,8 +21,8 @@ function useConnectionWatch() {
 
   useEffect(
     () =>
-      NetInfo.addEventListener(({ isConnected }) => {
-        if (isConnected === false) setOffline(true);
+      watchNetwork(connected => {
+        if (!connected) setOffline(true);
         else if (useConnection.getState().offline) probeServer();
       }),
     []

@@ -1,9 +1,9 @@
 // Writes through a route of the contract, then refreshes the reads that it names.
 
-import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 import type { RouteInput, RouteKey } from '@domain/contract';
 import { Refused } from '@/lib/failure';
+import { randomUUID } from '@/lib/ids';
 import { callRoute } from '@/services/api.service';
 import { queryClient } from '@/services/queries.service';
 import type { ReadKey } from './useRead';

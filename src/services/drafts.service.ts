@@ -1,7 +1,7 @@
 // Keeps expense drafts and their receipts on this device.
 
-import { randomUUID } from 'expo-crypto';
 import { fieldProblem, Refused } from '@/lib/failure';
+import { randomUUID } from '@/lib/ids';
 import { findDraft, useDrafts, type DraftReceipt, type ExpenseDraft } from '@/store/drafts.store';
 import { keepFile, keptFileUri, removeKeptFile } from './kept-files.service';
 import { uploadFile, type LocalFile } from './upload.service';

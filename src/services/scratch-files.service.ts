@@ -1,7 +1,7 @@
 // Short-lived files in the phone's cache folder, for what only takes a file's address.
 
-import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { randomUUID } from '@/lib/ids';
 
 const OWN_FOLDER = 'scratch';
 /** Where Expo's libraries leave their copies of what was picked. */

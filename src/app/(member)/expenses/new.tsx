@@ -1,9 +1,9 @@
 // Starts an expense draft.
 
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { ExpenseEditor } from '@/components/expenses/ExpenseEditor';
 import { today } from '@/lib/dates';
+import { randomUUID } from '@/lib/ids';
 import type { ExpenseDraft } from '@/store/drafts.store';
 
 const blankDraft = (): ExpenseDraft => ({
