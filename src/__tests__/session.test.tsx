@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from 'expo-router/testing-library';
+import { http } from '@/services/http.service';
+import { queryClient } from '@/services/queries.service';
 import { createFakePush } from '../../dev/app/fake-push';
 import { callAs, openApp, sees, server, tap, type } from './app';
 
@@ -62,6 +64,25 @@ test('a received push raises the unread count, and a tap opens its link and read
   act(() => push.tap({ link }));
   await waitFor(() => expect(item.readAt).not.toBeNull());
   expect(screen).toHavePathname(link);
+});
+
+test('a new screen asks again for the unread count and the roll call only without a socket', async () => {
+  server.accounts.inbox.push({ id: '1', link: '/news/1', readAt: null });
+  const { live } = await openApp('resident');
+  await screen.findByRole('button', { name: 'Inbox, 1 unread' });
+  await act(async () => live.reconnect());
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  const adapter = (http.defaults.adapter = jest.fn(server.adapter));
+  const asked = () =>
+    adapter.mock.calls.map(([{ url }]) => url).filter(url => /unread|roll-call/.test(url));
+
+  await tap('Profile', 'tab');
+  await sees('Sign out');
+  expect(asked()).toEqual([]);
+
+  await act(async () => live.drop());
+  await tap('Services', 'tab');
+  await waitFor(() => expect(asked().sort()).toEqual(['/me/roll-call', '/notifications/unread']));
 });
 
 test('the tap that launched the app opens its link, above the feed', async () => {

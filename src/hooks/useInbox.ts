@@ -6,7 +6,8 @@ import { useWrite } from './useWrite';
 export const useInbox = () => usePages('GET /notifications', {}, { refetchOn: ['inbox:updated'] });
 
 export const useUnreadCount = () =>
-  useRead('GET /notifications/unread', {}, { refetchOn: ['inbox:updated'] }).data?.count ?? 0;
+  useRead('GET /notifications/unread', {}, { refetchOn: ['inbox:updated'], onEveryScreen: true })
+    .data?.count ?? 0;
 
 /** Marks those that lead to a link, or all without one. */
 export function useMarkRead() {
@@ -21,9 +22,10 @@ export function useMarkRead() {
 export function useReadOnVisit() {
   const path = usePathname();
   const unread = useUnreadCount();
-  const markRead = useMarkRead();
+  // Most visits read nothing, so the count isn't fetched again unless `inbox:updated` says to.
+  const mark = useWrite('PUT /notifications/read', []);
   // If it fails they only stay unread.
-  const visit = useEffectEvent(() => void markRead(path).catch(() => {}));
+  const visit = useEffectEvent(() => void mark({ body: { link: path } }).catch(() => {}));
   useEffect(() => {
     if (unread) visit();
   }, [path, unread]);

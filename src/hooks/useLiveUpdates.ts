@@ -8,6 +8,8 @@ import { useSession } from '@/store/session.store';
 import { useForegroundCount } from './useForeground';
 import { refreshReads } from './useWrite';
 
+const setLive = (live: boolean) => useConnection.setState({ live });
+
 export function useLiveUpdates() {
   const { connectLive } = useParts();
   const token = useSession(state => state.token);
@@ -17,11 +19,21 @@ export function useLiveUpdates() {
 
   useEffect(() => {
     if (!token || offline) return;
-    return connectLive(token, {
+    const disconnect = connectLive(token, {
       onEvent: hearEvent,
-      onConnect: () => void queryClient.invalidateQueries(),
-      // The answer tells an ended session from a server that is down.
-      onDisconnect: () => void refreshReads(['GET /me']),
+      onConnect() {
+        setLive(true);
+        void queryClient.invalidateQueries();
+      },
+      onDisconnect() {
+        setLive(false);
+        // The answer tells an ended session from a server that is down.
+        void refreshReads(['GET /me']);
+      },
     });
+    return () => {
+      disconnect();
+      setLive(false);
+    };
   }, [connectLive, token, offline, foregroundCount]);
 }

@@ -7,8 +7,12 @@ import { useRollCallPrompt } from '@/store/roll-call.store';
 import { useRead } from './useRead';
 import { useWrite } from './useWrite';
 
-export const useMyRollCall = () =>
-  useRead('GET /me/roll-call', {}, { keepOffline: true, refetchOn: ['roll-call:updated'] });
+export const useMyRollCall = (options?: { onEveryScreen: boolean }) =>
+  useRead(
+    'GET /me/roll-call',
+    {},
+    { ...options, keepOffline: true, refetchOn: ['roll-call:updated'] }
+  );
 
 export function usePromptFor({ id, answer, startedAt, remindedAt }: MyRollCall) {
   const send = useWrite('PUT /roll-calls/:id/answer', ['GET /me/roll-call']);

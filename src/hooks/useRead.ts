@@ -14,6 +14,7 @@ import type { LiveEvent } from '@domain/contract/live';
 import { limits } from '@domain/rules/limits';
 import { isGone } from '@/lib/failure';
 import { callRoute } from '@/services/api.service';
+import { useConnection } from '@/store/connection.store';
 import { keepAnswer, keptAnswer } from '@/store/offline.store';
 
 export type ReadKey = Extract<RouteKey, `GET ${string}`>;
@@ -28,6 +29,8 @@ type PageOf<Key extends ListKey> = Extract<RouteOutput<Key>, Page>;
 interface ReadOptions {
   /** A read with an `id` parameter ignores events that carry only other ids. */
   refetchOn?: LiveEvent[];
+  /** For what every screen shows: while the socket is connected, a new screen doesn't ask again. */
+  onEveryScreen?: boolean;
   /** Keeps the last answer on the device, to show at once and offline. */
   keepOffline?: boolean;
   /** Shows the previous answer while a changed input loads, as in search. */
@@ -56,6 +59,9 @@ const firstPagesOf = ({ pages, pageParams }: InfiniteData<Page>) => ({
   pageParams: pageParams.slice(0, KEPT_PAGES),
 });
 
+// Not for ever, since a socket can die unnoticed.
+const freshWhileLive = () => (useConnection.getState().live ? 30_000 : 0);
+
 function useSharedOptions<Data>(queryKey: [ReadKey, object, string], options: ReadOptions) {
   const { params } = queryKey[1] as { params?: { id?: string } };
   return {
@@ -63,6 +69,7 @@ function useSharedOptions<Data>(queryKey: [ReadKey, object, string], options: Re
     enabled: options.enabled,
     // A covered screen makes no requests, and catches up when it is shown again.
     subscribed: useIsFocused(),
+    staleTime: options.onEveryScreen ? freshWhileLive : 0,
     meta: { refetchOn: options.refetchOn, recordId: params?.id },
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
     initialData: () => (options.keepOffline ? keptAnswer<Data>(hashKey(queryKey)) : undefined),

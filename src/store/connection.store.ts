@@ -2,7 +2,11 @@
 
 import { create } from 'zustand';
 
-export const useConnection = create(() => ({ offline: false }));
+export const useConnection = create(() => ({
+  offline: false,
+  /** Whether the socket is connected. */
+  live: false,
+}));
 
 export function setOffline(offline: boolean) {
   if (useConnection.getState().offline !== offline) useConnection.setState({ offline });

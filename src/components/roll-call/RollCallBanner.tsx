@@ -56,7 +56,7 @@ function Running({ rollCall, path }: { rollCall: MyRollCall; path: string }) {
 }
 
 export function RollCallBanner() {
-  const rollCall = useMyRollCall().data?.rollCall;
+  const rollCall = useMyRollCall({ onEveryScreen: true }).data?.rollCall;
   const path = usePathname();
   return (
     rollCall &&
