@@ -12,11 +12,7 @@ const reads: ReadKey[] = [
 ];
 
 export const useOpenSlots = (counsellorId?: string) =>
-  usePages(
-    'GET /slots',
-    { query: { counsellorId } },
-    { whole: true, refetchOn: ['slots:updated'] }
-  );
+  usePages('GET /slots', { query: { counsellorId } }, { refetchOn: ['slots:updated'] });
 
 /** Never kept on the device. `coming` runs earliest first, and `earlier` latest first. */
 export function useMyAppointments() {

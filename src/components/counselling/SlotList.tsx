@@ -3,12 +3,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Slot } from '@domain/contract/counselling';
 import { Column, Group, PagedList, Text } from '@/components/ui';
-import type { Read } from '@/hooks/useRead';
+import type { PagedRead } from '@/hooks/useRead';
 import { longDay } from '@/lib/dates';
 import { byDay } from '@/lib/schedule';
 
 interface Props {
-  read: Read<Slot[]>;
+  read: PagedRead<Slot>;
   header: ReactNode;
   renderSlot: (slot: Slot) => ReactElement;
   whenEmpty: string;

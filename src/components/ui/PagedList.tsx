@@ -77,7 +77,6 @@ export function PagedList<Item extends { id: string }>({
         </View>
       }
       onEndReached={() => read.hasMore && more.run()}
-      onEndReachedThreshold={1}
       refreshing={refresh.busy}
       onRefresh={() => void refresh.run()}
       // It would hold the old first row in place, and hide a new one above it.
