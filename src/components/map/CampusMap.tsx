@@ -1,6 +1,6 @@
 // The map: Mapbox when it has a token and tiles, and otherwise the plain plan.
 
-import { Suspense, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { lazyOr } from '@/lib/lazy-or';
 import { mapboxToken } from '@/lib/settings';
@@ -18,9 +18,12 @@ export function CampusMap(props: MapProps) {
   return (
     <View style={styles.frame}>
       {mapboxToken && !failed && !offline ? (
-        <Suspense fallback={<Plan {...props} />}>
-          <MapboxMap {...props} token={mapboxToken} onFail={() => setFailed(true)} />
-        </Suspense>
+        <MapboxMap
+          {...props}
+          token={mapboxToken}
+          onFail={() => setFailed(true)}
+          meanwhile={<Plan {...props} />}
+        />
       ) : (
         <Plan {...props} />
       )}

@@ -1,6 +1,5 @@
 // Plain text as someone typed it, with its web and e-mail addresses tappable.
 
-import { Suspense } from 'react';
 import { lazyOr } from '@/lib/lazy-or';
 import { Text } from './Text';
 
@@ -13,9 +12,7 @@ const LinkedWords = lazyOr(
 export function LinkedText({ text }: { text: string }) {
   return (
     <Text variant="reading" selectable>
-      <Suspense fallback={text}>
-        <LinkedWords text={text} />
-      </Suspense>
+      <LinkedWords text={text} meanwhile={text} />
     </Text>
   );
 }

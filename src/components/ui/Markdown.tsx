@@ -1,6 +1,5 @@
 // Rich text. Its parser loads on first use, since the first screen doesn't need it.
 
-import { Suspense } from 'react';
 import { lazyOr } from '@/lib/lazy-or';
 import { Skeleton } from './Skeleton';
 import { Text } from './Text';
@@ -11,9 +10,5 @@ const RichText = lazyOr(
 );
 
 export function Markdown({ source }: { source: string }) {
-  return (
-    <Suspense fallback={<Skeleton />}>
-      <RichText markdown={source} />
-    </Suspense>
-  );
+  return <RichText markdown={source} meanwhile={<Skeleton />} />;
 }

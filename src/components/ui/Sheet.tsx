@@ -1,6 +1,6 @@
 // A bottom sheet, open for as long as it is mounted.
 
-import { Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { askToDiscard } from '@/hooks/useLeaveWarning';
 import { isSecondTap } from '@/lib/double-tap';
@@ -40,32 +40,30 @@ export function Sheet({ title, onClose, unsaved, children }: Props) {
     if (!unsaved || (await askToDiscard())) onClose();
   }
   return (
-    <Suspense>
-      <ModalLayer label={title} onClose={close}>
-        <Pressable
-          aria-hidden
-          {...unfocusable}
-          onPress={event => isSecondTap(event.nativeEvent) || close()}
-          style={[StyleSheet.absoluteFill, styles.scrim]}
-        />
-        {/* Takes the first focus. A control that is still sliding in would be scrolled to. */}
-        <KeyboardAvoidingView
-          {...(Platform.OS === 'web' && { tabIndex: -1 })}
-          behavior="padding"
-          style={styles.aboveKeyboard}
-        >
-          <SheetPanel onSwipedAway={unsaved ? undefined : onClose}>
-            <Inline>
-              <Text variant="section" heading={2} style={styles.title}>
-                {title}
-              </Text>
-              <IconButton label="Close" icon="close" variant="quiet" onPress={() => void close()} />
-            </Inline>
-            {children}
-          </SheetPanel>
-        </KeyboardAvoidingView>
-      </ModalLayer>
-    </Suspense>
+    <ModalLayer label={title} onClose={close}>
+      <Pressable
+        aria-hidden
+        {...unfocusable}
+        onPress={event => isSecondTap(event.nativeEvent) || close()}
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+      />
+      {/* Takes the first focus. A control that is still sliding in would be scrolled to. */}
+      <KeyboardAvoidingView
+        {...(Platform.OS === 'web' && { tabIndex: -1 })}
+        behavior="padding"
+        style={styles.aboveKeyboard}
+      >
+        <SheetPanel onSwipedAway={unsaved ? undefined : onClose}>
+          <Inline>
+            <Text variant="section" heading={2} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton label="Close" icon="close" variant="quiet" onPress={() => void close()} />
+          </Inline>
+          {children}
+        </SheetPanel>
+      </KeyboardAvoidingView>
+    </ModalLayer>
   );
 }
 
