@@ -99,22 +99,24 @@ test("a screen that can't be drawn or downloaded says so, and can be left or ret
   open,
   consoleErrors,
 }) => {
-  const page = await open('staff', '/resources', { serviceWorkers: 'block' });
+  const page = await open('staff', '/', { serviceWorkers: 'block' });
+  await expect(title(page, 'Feed')).toBeVisible();
+  await page.route('**/*.js', route => route.abort(), { times: 1 });
+  await page.getByRole('tab', { name: 'Resources' }).click();
+  await button(page, 'Try again').click();
+
   await page.route('**/api/v1/directory*', route =>
     route.fulfill({ json: { items: [{ id: 'nameless' }], nextCursor: null } })
   );
   await text(page, 'Directory').click();
   await expect(text(page, 'Something went wrong')).toBeVisible();
   await button(page, 'Back').click();
-
-  await page.route('**/*.js', route => route.abort(), { times: 1 });
   await text(page, 'Map').click();
-  await button(page, 'Try again').click();
   await expect(text(page, 'No places yet')).toBeVisible();
 
   expect(consoleErrors.splice(0)).toEqual([
-    expect.stringMatching(/^TypeError/),
     expect.stringMatching(/^AsyncRequireError/),
+    expect.stringMatching(/^TypeError/),
   ]);
 });
 

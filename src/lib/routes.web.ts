@@ -2,23 +2,12 @@
 // download of each, but Metro moves whatever two of them share, such as the forms, into the first.
 
 import type { RequireContext } from 'expo-router';
-import * as root from '@/app/_layout';
-import * as signIn from '@/app/(entry)/sign-in';
-import * as member from '@/app/(member)/_layout';
-import * as tabs from '@/app/(member)/(tabs)/_layout';
-import * as feed from '@/app/(member)/(tabs)/index';
 import { routeFiles } from './settings';
 
 const FIRST_SCREEN_MS = 1000;
 
-const wayToFeed: Record<string, object> = {
-  './_layout.tsx': root,
-  './(entry)/sign-in.tsx': signIn,
-  './(member)/_layout.tsx': member,
-  './(member)/(tabs)/_layout.tsx': tabs,
-  './(member)/(tabs)/index.tsx': feed,
-};
-
+// The router reads every layout as it starts.
+const first = require.context('../app', true, /(_layout|sign-in|\(tabs\)\/index)\.tsx$/);
 let rest: RequireContext | undefined;
 
 async function loadRest() {
@@ -27,8 +16,10 @@ async function loadRest() {
 }
 
 /** Gives a promise only when it must, since React then holds the screen back for 300 ms. */
-const routeAt = (file: string) =>
-  wayToFeed[file] ?? rest?.(file) ?? loadRest().then(loaded => loaded(file));
+function routeAt(file: string) {
+  if (first.keys().includes(file)) return first(file);
+  return rest ? rest(file) : loadRest().then(loaded => loaded(file));
+}
 
 export const routes: RequireContext = Object.assign(routeAt, {
   keys: () => routeFiles,
