@@ -3,8 +3,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// These are written into the web bundle, and Metro's cache wouldn't notice them change.
-config.cacheVersion = JSON.stringify(getConfig(__dirname, { skipPlugins: true }).exp.extra);
-config.transformer.minifierPath = require.resolve('./scripts/minifier');
-
-module.exports = config;
+module.exports = {
+  ...config,
+  // These are written into the web bundle, and Metro's cache wouldn't notice them change.
+  cacheVersion: JSON.stringify(getConfig(__dirname, { skipPlugins: true }).exp.extra),
+  transformer: { ...config.transformer, minifierPath: require.resolve('./scripts/minifier') },
+};

@@ -19,10 +19,17 @@ export const title = (page, name) => page.getByRole('heading', { name, level: 1,
 
 export const desk = { viewport: { width: 1280, height: 800 } };
 
-export const shellIsKept = page =>
-  expect
-    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state), { timeout: 60_000 })
-    .toBe('activated');
+export async function shellIsKept(page) {
+  await expect(async () => {
+    const states = await page.evaluate(async () => {
+      const { controller, ready } = navigator.serviceWorker;
+      return { worker: (await ready).active.state, controller: controller?.state };
+    });
+    // A worker that starts between two pages of the login claims neither, and serves the next one.
+    if (states.worker === 'activated' && !states.controller) await page.reload();
+    expect(states.controller).toBe('activated');
+  }).toPass({ timeout: 60_000 });
+}
 
 export async function chooseFiles(control, files) {
   const [chooser] = await Promise.all([

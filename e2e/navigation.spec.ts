@@ -120,6 +120,20 @@ test("a screen that can't be drawn or downloaded says so, and can be left or ret
   ]);
 });
 
+test('the feed needs one script, and every other screen one more', async ({ open }) => {
+  const page = await open('staff', '/', { serviceWorkers: 'block' });
+  const scripts = [];
+  page.on('request', request => request.resourceType() === 'script' && scripts.push(request.url()));
+  await page.reload({ waitUntil: 'networkidle' });
+  await expect(title(page, 'Feed')).toBeVisible();
+  expect(scripts).toHaveLength(1);
+
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await text(page, 'The staff console').click();
+  await expect(title(page, 'Manage')).toBeVisible();
+  expect(scripts).toHaveLength(2);
+});
+
 test('a first visit that is cut off halfway is not left blank', async ({ open, consoleErrors }) => {
   const page = await open('staff', '/manage', { serviceWorkers: 'block' });
   await expect(title(page, 'Manage')).toBeVisible();

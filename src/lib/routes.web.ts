@@ -29,6 +29,11 @@ export const routes: RequireContext = Object.assign(routeAt, {
 
 /** Reads only what the service worker has already stored, so it downloads nothing. */
 export function loadRoutesAhead() {
-  // If it fails here, it is tried again when a screen is opened.
-  setTimeout(() => navigator.serviceWorker?.ready.then(loadRest).catch(() => {}), FIRST_SCREEN_MS);
+  setTimeout(async () => {
+    const shell = await navigator.serviceWorker?.ready;
+    // A new release can't take over while the old worker is kept busy.
+    if (!shell || shell.installing || shell.waiting) return;
+    // If it fails here, it is tried again when a screen is opened.
+    await loadRest().catch(() => {});
+  }, FIRST_SCREEN_MS);
 }
