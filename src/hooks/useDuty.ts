@@ -5,6 +5,8 @@ import { emergencyNumber, isOnAt } from '@domain/rules/duty';
 import { usePages, useRead, type ReadKey } from './useRead';
 import { useWrite } from './useWrite';
 
+type ShiftInput = RouteInput<'POST /shifts'>['body'];
+
 const TICK_MS = 5000;
 const roster: ReadKey[] = ['GET /shifts', 'GET /emergency'];
 
@@ -36,24 +38,24 @@ export function useOnDuty() {
 export const useShifts = () => usePages('GET /shifts', {}, { refetchOn: ['duty:updated'] });
 
 export function useShiftActions() {
-  const add = useWrite('POST /shifts', roster);
+  const create = useWrite('POST /shifts', roster);
   const change = useWrite('PATCH /shifts/:id', roster);
   const remove = useWrite('DELETE /shifts/:id', roster);
   return {
-    save: (id: string | undefined, body: RouteInput<'POST /shifts'>['body']) =>
-      id ? change({ params: { id }, body }) : add({ body }),
+    create: (body: ShiftInput) => create({ body }),
+    change: (id: string, body: ShiftInput) => change({ params: { id }, body }),
     remove: (id: string, scope: 'one' | 'following') =>
       remove({ params: { id }, query: { scope } }),
   };
 }
 
 export function useContactActions() {
-  const add = useWrite('POST /emergency-contacts', ['GET /emergency']);
+  const create = useWrite('POST /emergency-contacts', ['GET /emergency']);
   const change = useWrite('PUT /emergency-contacts/:id', ['GET /emergency']);
   const remove = useWrite('DELETE /emergency-contacts/:id', ['GET /emergency']);
   return {
-    save: (id: string | undefined, body: ContactInput) =>
-      id ? change({ params: { id }, body }) : add({ body }),
+    create: (body: ContactInput) => create({ body }),
+    change: (id: string, body: ContactInput) => change({ params: { id }, body }),
     remove: (id: string) => remove({ params: { id } }),
   };
 }

@@ -16,11 +16,11 @@ export const usePlaceToEdit = (id: string) =>
   useRead('GET /places/:id', { params: { id } }, { fresh: true });
 
 export function usePlaceActions() {
-  const add = useWrite('POST /places', lists);
+  const create = useWrite('POST /places', lists);
   const change = useWrite('PATCH /places/:id', lists);
   const remove = useWrite('DELETE /places/:id', lists);
   return {
-    add: (body: PlaceInput) => add({ body }),
+    create: (body: PlaceInput) => create({ body }),
     change: (id: string, body: PlaceInput) => change({ params: { id }, body }),
     remove: (id: string) => remove({ params: { id } }),
   };

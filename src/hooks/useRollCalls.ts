@@ -1,7 +1,10 @@
 // Roll calls, as staff run them.
 
 import type { LiveEvent } from '@domain/contract/live';
+import type { RollCallBoard } from '@domain/contract/roll-calls';
 import type { RollCallAnswer } from '@domain/rules/roll-calls';
+import { dayOf } from '@/lib/dates';
+import { exportFrom } from './useFiles';
 import { usePages, useRead, type ReadKey } from './useRead';
 import { useWrite } from './useWrite';
 
@@ -20,6 +23,9 @@ export const useRollCallEntries = (id: string, q: string) =>
     { params: { id }, query: { q, limit: 50 } },
     { refetchOn, keepPrevious: true }
   );
+
+export const exportRollCall = ({ id, startedAt }: RollCallBoard) =>
+  exportFrom('GET /roll-calls/:id/export', { params: { id } }, `roll-call-${dayOf(startedAt)}.csv`);
 
 export function useStartRollCall() {
   const start = useWrite('POST /roll-calls', ['GET /roll-calls']);

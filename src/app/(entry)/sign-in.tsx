@@ -6,8 +6,7 @@ import { useEffect, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { emergencyNumber } from '@domain/rules/duty';
-import { Card, Column, Gradient, Logo, Notice, Text } from '@/components/ui';
-import { TextLink } from '@/components/ui/TextLink';
+import { Card, Column, Gradient, Logo, Notice, Text, TextLink } from '@/components/ui';
 import { useSignIn } from '@/hooks/useSignIn';
 import { useParts } from '@/lib/parts';
 import { useSession } from '@/store/session.store';
@@ -53,7 +52,7 @@ export default function SignInScreen() {
               Use the account the college gave you.
             </Text>
           </Column>
-          {failure && <Notice tone="danger" icon="alert-circle-outline" message={failure} />}
+          {failure && <Notice tone="danger" message={failure} />}
           <SignInControl attempt={attempt} />
         </Card>
         <Text variant="caption" color="muted" centered>

@@ -1,9 +1,9 @@
 // Chooses who may read a case: all staff (null), or only those named.
 
 import { useState } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import type { Person } from '@domain/contract/fields';
-import { type FieldProps } from '@/components/form';
+import { useField, type FieldProps } from '@/components/form';
 import {
   Avatar,
   Button,
@@ -81,13 +81,10 @@ export function ReadersField<Values extends FieldValues>({
   name,
   label,
 }: FieldProps<Values, Person[] | null>) {
-  const {
-    field: { value, onChange },
-    fieldState: { error },
-  } = useController({ control, name });
+  const { value, onChange, error } = useField(control, name);
   return (
     <>
-      <Field label={label} error={error?.message}>
+      <Field label={label} error={error}>
         <Segments
           label={label}
           choices={reaches}

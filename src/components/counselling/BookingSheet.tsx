@@ -56,7 +56,7 @@ export function BookingSheet({ slot, onClose }: { slot?: Slot; onClose: () => vo
       ) : (
         <Text color="secondary">{noticeRule}</Text>
       )}
-      {refusal ? <Notice tone="danger" icon="alert-circle-outline" message={refusal} /> : null}
+      {refusal ? <Notice tone="danger" message={refusal} /> : null}
       {refusal ? (
         <Button label="Back to open slots" onPress={close} />
       ) : (

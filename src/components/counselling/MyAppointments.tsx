@@ -1,7 +1,7 @@
 // My coming appointments, and the earlier ones on request.
 
 import { useState } from 'react';
-import { Button, Notice, Section, Text } from '@/components/ui';
+import { Button, RetryNotice, Section, Text } from '@/components/ui';
 import type { useMyAppointments } from '@/hooks/useCounselling';
 import { AppointmentCard } from './AppointmentCard';
 
@@ -25,9 +25,7 @@ export function MyAppointments({ read }: { read: ReturnType<typeof useMyAppointm
         <Text color="secondary">Nothing booked. Choose a time below.</Text>
       )}
       {!data && error && (
-        <Notice tone="warning" message="Your appointments didn't load.">
-          <Button variant="secondary" label="Try again" onPress={read.refetch} />
-        </Notice>
+        <RetryNotice message="Your appointments didn't load." onRetry={read.refetch} />
       )}
       {[...coming, ...(showsEarlier ? earlier : [])].map(appointment => (
         <AppointmentCard key={appointment.id} appointment={appointment} />

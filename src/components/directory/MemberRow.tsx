@@ -2,8 +2,7 @@
 
 import type { ProfileCard } from '@domain/contract/directory';
 import { roleNames } from '@domain/rules/roles';
-import { Avatar, Row } from '@/components/ui';
-import type { RowProps } from '@/components/ui/Row';
+import { Avatar, Row, type RowProps } from '@/components/ui';
 import { dotted } from '@/lib/words';
 
 type Described = Pick<ProfileCard, 'role' | 'department' | 'room'>;

@@ -1,8 +1,7 @@
 // One version of a document: a PDF or a rich-text page.
 
 import { StyleSheet } from 'react-native';
-import { Card, Column, Loaded, Markdown, ProgressBar, Scroll, Text } from '@/components/ui';
-import { column } from '@/components/ui/Scroll';
+import { Card, Column, column, Loaded, Markdown, ProgressBar, Scroll, Text } from '@/components/ui';
 import { useDocumentContents } from '@/hooks/useOpenDocument';
 import { editionOf } from '@/lib/document-labels';
 import type { OpenableDocument } from '@/services/documents.service';

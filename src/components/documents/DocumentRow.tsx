@@ -2,8 +2,7 @@
 
 import { router } from 'expo-router';
 import type { DocumentSummary } from '@domain/contract/documents';
-import { Row, type PillProps } from '@/components/ui';
-import type { RowProps } from '@/components/ui/Row';
+import { Row, type PillProps, type RowProps } from '@/components/ui';
 import { useSavedCopy } from '@/hooks/useOpenDocument';
 import { editionOf, fileSize, sectionLabels } from '@/lib/document-labels';
 

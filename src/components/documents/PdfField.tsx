@@ -1,9 +1,9 @@
 // A form's PDF. It uploads as it is picked, so the form holds only its id, name and size.
 
 import { useState } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import type { StoredFile } from '@domain/contract/files';
-import { type FieldProps } from '@/components/form';
+import { useField, type FieldProps } from '@/components/form';
 import { Button, Field, Group, ProgressBar, Row } from '@/components/ui';
 import type { PdfUpload } from '@/hooks/usePdfUpload';
 import { fileSize } from '@/lib/document-labels';
@@ -17,20 +17,20 @@ export function PdfField<Values extends FieldValues>({
   label,
   upload,
 }: FieldProps<Values, AttachedPdf> & { upload: PdfUpload }) {
-  const { field, fieldState } = useController({ control, name });
-  const pdf: AttachedPdf = field.value;
+  const { value, onChange, error } = useField(control, name);
+  const pdf: AttachedPdf = value;
   const [failure, setFailure] = useState<string>();
 
   function choose() {
     setFailure(undefined);
     upload.choose().then(
-      file => file && field.onChange(file),
+      file => file && onChange(file),
       problem => setFailure(messageOf(problem))
     );
   }
 
   return (
-    <Field label={label} hint="Up to 10 MB" error={failure ?? fieldState.error?.message}>
+    <Field label={label} hint="Up to 10 MB" error={failure ?? error}>
       {pdf && (
         <Group>
           <Row icon="document-outline" title={pdf.name} caption={fileSize(pdf.size)} />

@@ -11,7 +11,6 @@ export const CollegeSignIn: AppParts['SignInControl'] = ({ attempt }) => {
     return (
       <Notice
         tone="danger"
-        icon="alert-circle-outline"
         message="This copy of Verandah was built without the college's server address (API_URL). Ask college IT for a new one."
       />
     );

@@ -1,7 +1,7 @@
 // A draft's receipt: a photo or a PDF.
 
-import { useController, type Control } from 'react-hook-form';
-import { AddTile } from '@/components/form';
+import type { Control } from 'react-hook-form';
+import { AddTile, useField } from '@/components/form';
 import { Field, Group, IconButton, Inline, Row, ZoomablePhoto } from '@/components/ui';
 import type { ReceiptSource } from '@/hooks/useExpenseForm';
 import { useReceiptUrl } from '@/hooks/useReceipts';
@@ -28,12 +28,9 @@ interface Props {
 }
 
 export function ReceiptField({ control, onPick }: Props) {
-  const {
-    field: { value, onChange },
-    fieldState: { error },
-  } = useController({ control, name: 'receipt' });
+  const { value, onChange, error } = useField(control, 'receipt');
   return (
-    <Field label="Receipt" hint="A photo or a PDF, of up to 10 MB" error={error?.message}>
+    <Field label="Receipt" hint="A photo or a PDF, of up to 10 MB" error={error}>
       {value ? (
         <Attached receipt={value} onRemove={() => void onChange(null)} />
       ) : (

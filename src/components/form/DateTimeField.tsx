@@ -1,9 +1,9 @@
 // A form's day (`YYYY-MM-DD`) or wall-clock time (`HH:mm`). `instantOf` joins the two.
 
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { Field } from '@/components/ui';
 import { DateTimeInput } from './DateTimeInput';
-import type { FieldProps } from './field-props';
+import { useField, type FieldProps } from './useField';
 
 export function DateTimeField<Values extends FieldValues>({
   control,
@@ -12,12 +12,9 @@ export function DateTimeField<Values extends FieldValues>({
   hint,
   mode,
 }: FieldProps<Values, string> & { mode: 'date' | 'time' }) {
-  const {
-    field: { value, onChange },
-    fieldState: { error },
-  } = useController({ control, name });
+  const { value, onChange, error } = useField(control, name);
   return (
-    <Field label={label} hint={hint} error={error?.message}>
+    <Field label={label} hint={hint} error={error}>
       <DateTimeInput
         mode={mode}
         label={label}

@@ -1,7 +1,7 @@
 // A form's rich text, with formatting buttons and a preview.
 
 import { useImperativeHandle, useRef, useState } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, type TextInput } from 'react-native';
 import {
   Button,
@@ -16,7 +16,7 @@ import {
 } from '@/components/ui';
 import { prefixLines, wrapSelection, type Editing } from '@/lib/markdown-editing';
 import { fonts, size } from '@/theme';
-import type { FieldProps } from './field-props';
+import { useField, type FieldProps } from './useField';
 
 const letter = (glyph: string, fontFamily: string) => (
   <Text variant="section" aria-hidden style={{ fontFamily }}>
@@ -54,10 +54,7 @@ export function MarkdownField<Values extends FieldValues>({
   label,
   hint,
 }: FieldProps<Values, string>) {
-  const {
-    field: { ref, value, onChange },
-    fieldState: { error },
-  } = useController({ control, name });
+  const { ref, value, onChange, error } = useField(control, name);
   const input = useRef<TextInput>(null);
   useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }));
   const [previewing, setPreviewing] = useState(false);
@@ -72,7 +69,7 @@ export function MarkdownField<Values extends FieldValues>({
   }
 
   return (
-    <Field label={label} hint={hint} error={error?.message}>
+    <Field label={label} hint={hint} error={error}>
       <Inline gap="none" spread wrap>
         <Inline gap="none" role="toolbar" aria-label="Formatting">
           {tools.map(tool => (

@@ -1,7 +1,7 @@
 // A form's photos. Each uploads as it is picked, so the form holds only ids and URLs.
 
 import { useState } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import {
   Field,
@@ -17,7 +17,7 @@ import {
 import type { PhotoUploads } from '@/hooks/useFiles';
 import { messageOf } from '@/lib/failure';
 import { radius, space, themedStyles } from '@/theme';
-import type { FieldProps } from './field-props';
+import { useField, type FieldProps } from './useField';
 
 interface AttachedPhoto {
   id: string;
@@ -60,10 +60,7 @@ export function PhotosField<Values extends FieldValues>({
   uploads,
 }: Props<Values>) {
   const styles = useStyles();
-  const {
-    field: { value, onChange },
-    fieldState: { error },
-  } = useController({ control, name });
+  const { value, onChange, error } = useField(control, name);
   const photos: AttachedPhoto[] = value;
   const [failure, setFailure] = useState<string>();
   const room = most - photos.length;
@@ -80,7 +77,7 @@ export function PhotosField<Values extends FieldValues>({
     <Field
       label={`${label} (up to ${most})`}
       hint={room ? hint : `That's all ${most}. Remove one to add another.`}
-      error={failure ?? error?.message}
+      error={failure ?? error}
     >
       <Inline gap="md" wrap>
         {photos.map((photo, index) => (

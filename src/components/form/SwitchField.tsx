@@ -1,8 +1,8 @@
 // A form's yes or no.
 
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { SwitchRow } from '@/components/ui';
-import type { FieldProps } from './field-props';
+import { useField, type FieldProps } from './useField';
 
 export function SwitchField<Values extends FieldValues>({
   control,
@@ -10,14 +10,11 @@ export function SwitchField<Values extends FieldValues>({
   label,
   hint,
 }: FieldProps<Values, boolean>) {
-  const {
-    field: { value, onChange },
-    fieldState: { error },
-  } = useController({ control, name });
+  const { value, onChange, error } = useField(control, name);
   return (
     <SwitchRow
       title={label}
-      caption={error?.message ?? hint}
+      caption={error ?? hint}
       value={value}
       onChange={on => void onChange(on)}
     />

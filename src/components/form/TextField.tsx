@@ -1,9 +1,9 @@
 // A form's text.
 
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 import { Field, TextBox } from '@/components/ui';
-import type { FieldProps } from './field-props';
+import { useField, type FieldProps } from './useField';
 
 /** Sets no `maxLength`, which would silently cut pasted text: the server says when it is too long. */
 export function TextField<Values extends FieldValues>({
@@ -13,12 +13,9 @@ export function TextField<Values extends FieldValues>({
   hint,
   ...rest
 }: FieldProps<Values, string> & Omit<TextInputProps, 'maxLength'>) {
-  const {
-    field: { ref, value, onChange },
-    fieldState: { error },
-  } = useController({ control, name });
+  const { ref, value, onChange, error } = useField(control, name);
   return (
-    <Field label={label} hint={hint} error={error?.message}>
+    <Field label={label} hint={hint} error={error}>
       <TextBox
         ref={ref}
         label={label}

@@ -2,10 +2,10 @@
 // first download.
 
 export { DateTimeField } from './DateTimeField';
-export type { FieldProps } from './field-props';
 export { FieldPair } from './FieldPair';
 export { MarkdownField } from './MarkdownField';
 export { AddTile, PhotosField } from './PhotosField';
 export { SelectField } from './SelectField';
 export { SwitchField } from './SwitchField';
 export { TextField } from './TextField';
+export { useField, type FieldProps } from './useField';

@@ -23,7 +23,7 @@ const categoriesWith = (own: string) =>
   }));
 
 export function PlaceEditor({ place }: { place?: Place }) {
-  const { add, change, remove } = usePlaceActions();
+  const { create, change, remove } = usePlaceActions();
   const { here, request } = useMyLocation();
   const saved = usePlaces().data ?? [];
   const firstCategory = place?.category ?? 'building';
@@ -60,7 +60,7 @@ export function PlaceEditor({ place }: { place?: Place }) {
 
   const save = submitWith(async values => {
     const input = { ...values, lat: numberFrom(values, 'lat'), lng: numberFrom(values, 'lng') };
-    await (place ? change(place.id, input) : add(input));
+    await (place ? change(place.id, input) : create(input));
     finish('Place saved');
   });
 

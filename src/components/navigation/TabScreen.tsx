@@ -4,8 +4,16 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, CountBadge, Gradient, IconButton, Inline, Page, Text } from '@/components/ui';
-import { column } from '@/components/ui/Scroll';
+import {
+  Column,
+  column,
+  CountBadge,
+  Gradient,
+  IconButton,
+  Inline,
+  Page,
+  Text,
+} from '@/components/ui';
 import { useUnreadCount } from '@/hooks/useInbox';
 import { space, useIsWide } from '@/theme';
 

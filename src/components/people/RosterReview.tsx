@@ -44,7 +44,6 @@ function Outcome({
     return (
       <Notice
         tone="danger"
-        icon="alert-circle-outline"
         message={`Fix ${counted(problems.length, 'row')}, then choose the file again. Nothing is imported until every row is right.`}
       />
     );

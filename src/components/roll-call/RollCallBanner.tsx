@@ -3,8 +3,7 @@
 import { router, usePathname } from 'expo-router';
 import { ScrollView } from 'react-native';
 import type { MyRollCall } from '@domain/contract/roll-calls';
-import { Icon, IconButton, IconSquare, Inline, Text, Touchable } from '@/components/ui';
-import { column } from '@/components/ui/Scroll';
+import { column, Icon, IconButton, IconSquare, Inline, Text, Touchable } from '@/components/ui';
 import { useMyRollCall, usePromptFor } from '@/hooks/useMyRollCall';
 import { size, space, themedStyles, usePalette } from '@/theme';
 import { answerLooks } from './answers';

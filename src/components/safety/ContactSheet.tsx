@@ -14,9 +14,14 @@ export function ContactSheet({
   contact?: EmergencyContact;
   onClose: () => void;
 }) {
-  const { save, remove } = useContactActions();
+  const { create, change, remove } = useContactActions();
   const { name = '', phone = '', note = '' } = contact ?? {};
   const { control, isDirty, submitWith } = useEntryForm({ name, phone, note });
+
+  const save = submitWith(async values => {
+    await (contact ? change(contact.id, values) : create(values));
+    onClose();
+  });
 
   async function confirmRemove(id: string) {
     if (!(await askToRemove(name, 'Members will no longer see this number.'))) return;
@@ -29,10 +34,7 @@ export function ContactSheet({
       <TextField control={control} name="name" label="Name" />
       <TextField control={control} name="phone" label="Phone" inputMode="tel" />
       <TextField control={control} name="note" label="When to call (optional)" />
-      <Button
-        label="Save contact"
-        onPress={submitWith(values => save(contact?.id, values).then(onClose))}
-      />
+      <Button label="Save contact" onPress={save} />
       {contact && (
         <Button variant="danger" label="Remove contact" onPress={() => confirmRemove(contact.id)} />
       )}

@@ -32,7 +32,7 @@ interface Props {
 export function ShiftSheet({ shift, usualPhone, onClose }: Props) {
   const me = useMe();
   const staff = useAllStaff().data ?? [shift?.person ?? me];
-  const { save, remove } = useShiftActions();
+  const { create, change, remove } = useShiftActions();
   const tonight = {
     userId: me.id,
     phone: usualPhone,
@@ -49,13 +49,14 @@ export function ShiftSheet({ shift, usualPhone, onClose }: Props) {
   const weekly = useWatch({ control, name: 'weekly' });
 
   const submit = submitWith(async ({ userId, phone, ...when }) => {
-    await save(shift?.id, {
+    const input = {
       userId,
       phone,
       startsAt: instantFrom(when, 'startDay', 'startsAt'),
       endsAt: instantFrom(when, 'endDay', 'endsAt'),
       repeatUntil: weekly ? when.repeatUntil : undefined,
-    });
+    };
+    await (shift ? change(shift.id, input) : create(input));
     onClose();
   });
 

@@ -1,8 +1,8 @@
 // An event's days and times, and its weekly repeats.
 
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import { counted } from '@domain/rules/text';
-import { DateTimeField, FieldPair, SwitchField } from '@/components/form';
+import { DateTimeField, FieldPair, SwitchField, useField } from '@/components/form';
 import { Field, Group, SwitchRow } from '@/components/ui';
 import { longDay } from '@/lib/dates';
 import { weeklyDays, type EventValues } from './event-form';
@@ -13,7 +13,7 @@ interface Props {
 
 function Weeks({ control }: Props) {
   const days = weeklyDays(...useWatch({ control, name: ['firstDay', 'repeat'] }));
-  const { value: skipped, onChange } = useController({ control, name: 'skip' }).field;
+  const { value: skipped, onChange } = useField(control, 'skip');
   const kept = days.filter(day => !skipped.includes(day));
   if (!days.length) return null;
   return (

@@ -2,28 +2,10 @@
 
 import { ScrollView, View } from 'react-native';
 import { radius, size, space, themedStyles, useIsWide } from '@/theme';
+import { RadioGroup, type ChoicesProps } from './RadioGroup';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
-export interface Choice<Value extends string = string> {
-  value: Value;
-  label: string;
-}
-
-export interface ChoicesProps<Value extends string> {
-  /** Names the group for screen readers. */
-  label: string;
-  choices: readonly Choice<Value>[];
-  value: Value;
-  onChange: (value: Value) => unknown;
-}
-
-export function Chips<Value extends string>({
-  label,
-  choices,
-  value,
-  onChange,
-}: ChoicesProps<Value>) {
+export function Chips<Value extends string>(props: ChoicesProps<Value>) {
   const styles = useStyles();
   // A mouse can't scroll sideways, so at a desk the chips wrap.
   const wraps = useIsWide();
@@ -34,26 +16,19 @@ export function Chips<Value extends string>({
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
     >
-      <View role="radiogroup" aria-label={label} style={[styles.group, wraps && styles.wrapping]}>
-        {choices.map(choice => {
-          const chosen = choice.value === value;
-          return (
-            <Touchable
-              key={choice.value}
-              role="radio"
-              aria-checked={chosen}
-              onPress={() => onChange(choice.value)}
-              style={styles.target}
-            >
-              <View style={[styles.chip, wraps && styles.slim, chosen && styles.chosen]}>
-                <Text variant="label" color={chosen ? 'onBrand' : 'secondary'}>
-                  {choice.label}
-                </Text>
-              </View>
-            </Touchable>
-          );
-        })}
-      </View>
+      <RadioGroup
+        {...props}
+        style={[styles.group, wraps && styles.wrapping]}
+        choiceStyle={styles.target}
+      >
+        {(label, chosen) => (
+          <View style={[styles.chip, wraps && styles.slim, chosen && styles.chosen]}>
+            <Text variant="label" color={chosen ? 'onBrand' : 'secondary'}>
+              {label}
+            </Text>
+          </View>
+        )}
+      </RadioGroup>
     </ScrollView>
   );
 }

@@ -18,7 +18,7 @@ interface Props {
 export function Notice({
   message,
   tone = 'info',
-  icon = 'information-circle-outline',
+  icon = tone === 'danger' ? 'alert-circle-outline' : 'information-circle-outline',
   children,
 }: Props) {
   const backgroundColor = usePalette().tones[tone].tint;

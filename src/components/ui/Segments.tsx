@@ -2,38 +2,21 @@
 
 import { View } from 'react-native';
 import { radius, shadows, size, space, themedStyles } from '@/theme';
-import type { ChoicesProps } from './Chips';
+import { RadioGroup, type ChoicesProps } from './RadioGroup';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
-export function Segments<Value extends string>({
-  label,
-  choices,
-  value,
-  onChange,
-}: ChoicesProps<Value>) {
+export function Segments<Value extends string>(props: ChoicesProps<Value>) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
-      {choices.map(choice => {
-        const chosen = choice.value === value;
-        return (
-          <Touchable
-            key={choice.value}
-            role="radio"
-            aria-checked={chosen}
-            onPress={() => onChange(choice.value)}
-            style={styles.target}
-          >
-            <View style={[styles.segment, chosen && styles.chosen]}>
-              <Text variant="tag" color={chosen ? 'text' : 'secondary'} centered>
-                {choice.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+    <RadioGroup {...props} style={styles.track} choiceStyle={styles.target}>
+      {(label, chosen) => (
+        <View style={[styles.segment, chosen && styles.chosen]}>
+          <Text variant="tag" color={chosen ? 'text' : 'secondary'} centered>
+            {label}
+          </Text>
+        </View>
+      )}
+    </RadioGroup>
   );
 }
 

@@ -6,10 +6,10 @@ import { Platform, StyleSheet, View, type TextStyle } from 'react-native';
 import { useAction } from '@/hooks/useAction';
 import { space, usePalette } from '@/theme';
 import { Button } from './Button';
-import type { Choice } from './Chips';
 import { Field, useFieldStyles } from './Field';
 import { Icon } from './Icon';
 import { PickerButton } from './PickerButton';
+import type { Choice } from './RadioGroup';
 import { Sheet } from './Sheet';
 
 interface Props {

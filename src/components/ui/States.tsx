@@ -81,14 +81,19 @@ function ReadFailure({ error, refetch }: Pick<Read<unknown>, 'error' | 'refetch'
   );
 }
 
+/** For a failed read that leaves the rest of the screen of use. */
+export function RetryNotice({ message, onRetry }: { message: string; onRetry: () => unknown }) {
+  return (
+    <Notice tone="warning" message={message}>
+      <Button variant="secondary" label="Try again" onPress={onRetry} />
+    </Notice>
+  );
+}
+
 /** Owns up to a refresh that failed over older data. Offline, the banner already does. */
 export function StaleNotice({ read: { data, error, refetch } }: { read: Read<unknown> }) {
   if (data === undefined || !error || error instanceof Unreachable) return null;
-  return (
-    <Notice tone="warning" message="This didn't refresh, so it may be out of date.">
-      <Button variant="secondary" label="Try again" onPress={refetch} />
-    </Notice>
-  );
+  return <RetryNotice message="This didn't refresh, so it may be out of date." onRetry={refetch} />;
 }
 
 interface LoadedProps<Data> {

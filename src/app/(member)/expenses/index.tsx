@@ -3,15 +3,16 @@
 import { router } from 'expo-router';
 import { MyExpenseRow } from '@/components/expenses/ExpenseRow';
 import { PendingTotal } from '@/components/expenses/PendingTotal';
-import { Button, Notice, PagedList, Screen } from '@/components/ui';
+import { Button, PagedList, RetryNotice, Screen } from '@/components/ui';
 import { useMyExpenses } from '@/hooks/useExpenses';
 
 export default function MyExpensesScreen() {
   const read = useMyExpenses();
   const onlyDrafts = read.error && read.data && !read.firstPage && (
-    <Notice tone="warning" message="Your claims didn't load, so these are only your drafts.">
-      <Button variant="secondary" label="Try again" onPress={read.refetch} />
-    </Notice>
+    <RetryNotice
+      message="Your claims didn't load, so these are only your drafts."
+      onRetry={read.refetch}
+    />
   );
   return (
     <Screen

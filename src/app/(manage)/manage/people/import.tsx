@@ -29,7 +29,7 @@ export default function RosterImportScreen() {
       }
     >
       <Scroll>
-        {failure ? <Notice tone="danger" icon="alert-circle-outline" message={failure} /> : null}
+        {failure ? <Notice tone="danger" message={failure} /> : null}
         <Text variant="reading">
           Choose an Excel workbook (.xlsx) or a CSV file of up to{' '}
           {mostRosterRows.toLocaleString('en-AU')} people. You will see a preview before anything

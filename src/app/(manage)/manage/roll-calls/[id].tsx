@@ -8,9 +8,12 @@ import { answerLooks } from '@/components/roll-call/answers';
 import { BoardSummary } from '@/components/roll-call/BoardSummary';
 import { EntryRow } from '@/components/roll-call/EntryRow';
 import { ActionSheet, Button, Buttons, PagedList, Screen, SearchBox } from '@/components/ui';
-import { exportFrom } from '@/hooks/useFiles';
-import { useRollCallActions, useRollCallBoard, useRollCallEntries } from '@/hooks/useRollCalls';
-import { dayOf } from '@/lib/dates';
+import {
+  exportRollCall,
+  useRollCallActions,
+  useRollCallBoard,
+  useRollCallEntries,
+} from '@/hooks/useRollCalls';
 import { ask, toast } from '@/store/feedback.store';
 
 function RunningActions({ id, counts }: RollCallBoard) {
@@ -48,12 +51,7 @@ export default function RollCallBoardScreen() {
         board && {
           label: 'Export the list',
           icon: 'download-outline',
-          onPress: () =>
-            exportFrom(
-              'GET /roll-calls/:id/export',
-              { params: { id } },
-              `roll-call-${dayOf(board.startedAt)}.csv`
-            ),
+          onPress: () => exportRollCall(board),
         },
       ]}
       footer={running && <RunningActions {...board} />}
