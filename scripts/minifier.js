@@ -11,5 +11,13 @@ function nameAt(index) {
   return letters[index % letters.length] + (rest ? nameAt(rest - 1) : '');
 }
 
-module.exports = input =>
-  minify({ ...input, config: { mangle: { nth_identifier: { get: nameAt } } } });
+module.exports = ({ config, ...input }) =>
+  minify({
+    ...input,
+    config: {
+      ...config,
+      mangle: { ...config.mangle, nth_identifier: { get: nameAt } },
+      // One kind of quote, for the same reason.
+      output: { ...config.output, quote_style: 0 },
+    },
+  });
