@@ -63,6 +63,21 @@ test('Acceptance check 6: cancelling 12 h before is refused, with the 24 h rule'
   await expect(text(page, 'Booked')).toBeVisible();
 });
 
+test('later slots load as the list is scrolled', async ({ open, college }) => {
+  const counsellor = await college.member('counsellor');
+  for (const [day, location] of ['Cottage', 'Library', 'Garden room'].entries()) {
+    const body = { startsAt: inHours(72 + 24 * day), durationMin: 30, count: 15, location };
+    await counsellor.call('POST /slots', { body });
+  }
+  const page = await open('resident', '/counselling');
+  await page.getByText('Cottage').first().hover();
+  await expect(page.getByText('Garden room')).toHaveCount(0);
+  await expect(async () => {
+    await page.mouse.wheel(0, 800);
+    expect(await page.getByText('Garden room').count()).toBe(15);
+  }).toPass({ timeout: 30_000 });
+});
+
 test("staff set up a semester in the college's time, take the roll and cancel its end", async ({
   open,
   college,
