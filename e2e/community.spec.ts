@@ -56,6 +56,9 @@ test('Acceptance check 2: a pinned announcement comes first, and is pushed if it
     'naturalWidth',
     900
   );
+  await resident.goBack();
+  await resident.goBack();
+  await expect(button(resident, 'Inbox')).toBeVisible();
 });
 
 test('Acceptance check 3: an edited reply shows its new text and a mark, and counts once', async ({

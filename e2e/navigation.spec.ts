@@ -139,11 +139,25 @@ test('a first visit that is cut off halfway is not left blank', async ({ open, c
   await expect(title(page, 'Manage')).toBeVisible();
   await page.route('**/all-routes-*.js', route => route.abort());
   await page.reload();
-  await expect(title(page, 'Something went wrong')).toBeVisible();
+  await expect(text(page, 'Something went wrong')).toBeVisible();
   await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(title(page, 'Manage')).toBeVisible();
+  expect(consoleErrors.splice(0).filter(error => !error.includes('all-routes-'))).toEqual([]);
+});
+
+test("a layout that can't be drawn leads back to the feed", async ({ open, consoleErrors }) => {
+  const page = await open('staff', '/', { ...desk, serviceWorkers: 'block' });
+  await page.route('**/manage/counts', async route => {
+    const names = Object.keys(await (await route.fetch()).json());
+    await route.fulfill({ json: Object.fromEntries(names.map(name => [name, {}])) });
+  });
+  await page.goto('/manage/forums');
+  await expect(title(page, 'Something went wrong')).toBeVisible();
   await button(page, 'Back to the feed').click();
   await expect(title(page, 'Feed')).toBeVisible();
-  expect(consoleErrors.splice(0).filter(error => !error.includes('all-routes-'))).toEqual([]);
+  // That is React's refusal to draw an object.
+  expect(consoleErrors.splice(0).filter(error => !error.includes('React error #31'))).toEqual([]);
 });
 
 test('a sheet still works when its sliding panel fails to download', async ({ open }) => {
