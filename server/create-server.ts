@@ -14,6 +14,7 @@ import type { Feature } from './platform/feature';
 import { answerErrors, bindRoutes } from './platform/http/binder';
 import { drainConnections } from './platform/http/drain';
 import { createGate } from './platform/http/gate';
+import { messageClassesFor } from './platform/http/message-classes';
 import { cameOverTls, tlsOnly, type TlsProxy } from './platform/http/tls-only';
 import { webApp } from './platform/http/web-app';
 import { startJobs } from './platform/jobs';
@@ -66,7 +67,8 @@ export async function createServer(parts: ServerParts) {
   if (parts.webFolder) app.use(webApp(parts.webFolder));
   app.use(answerErrors(log));
 
-  const server = parts.tls ? createHttpsServer(parts.tls, app) : createHttpServer(app);
+  const options = { ...messageClassesFor(app), ...parts.tls };
+  const server = parts.tls ? createHttpsServer(options, app) : createHttpServer(options, app);
   // Longer than proxies keep theirs, so that none sends a request down a closing connection.
   server.keepAliveTimeout = 125_000;
   // Node's five minutes would cut off a 10 MB upload on a weak signal.
