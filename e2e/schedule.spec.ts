@@ -63,7 +63,10 @@ test('Acceptance check 6: cancelling 12 h before is refused, with the 24 h rule'
   await expect(text(page, 'Booked')).toBeVisible();
 });
 
-test('later slots load as the list is scrolled', async ({ open, college }) => {
+test('later slots load as the list is scrolled, and a failed page waits to be asked for', async ({
+  open,
+  college,
+}) => {
   const counsellor = await college.member('counsellor');
   for (const [day, location] of ['Cottage', 'Library', 'Garden room'].entries()) {
     const body = { startsAt: inHours(72 + 24 * day), durationMin: 30, count: 15, location };
@@ -72,6 +75,21 @@ test('later slots load as the list is scrolled', async ({ open, college }) => {
   const page = await open('resident', '/counselling');
   await page.getByText('Cottage').first().hover();
   await expect(page.getByText('Garden room')).toHaveCount(0);
+
+  let failures = 0;
+  await page.route(/\/slots\?.*cursor=/, route => {
+    failures++;
+    return route.fulfill({ status: 429, json: { code: 'too_many', message: 'Wait a minute' } });
+  });
+  await expect(async () => {
+    await page.mouse.wheel(0, 4000);
+    expect(failures).toBeGreaterThan(0);
+  }).toPass();
+  await page.waitForTimeout(1500);
+  expect(failures).toBe(1);
+  await page.unrouteAll();
+
+  await button(page, 'Show more').click();
   await expect(async () => {
     await page.mouse.wheel(0, 800);
     expect(await page.getByText('Garden room').count()).toBe(15);

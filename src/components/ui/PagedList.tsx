@@ -76,7 +76,8 @@ export function PagedList<Item extends { id: string }>({
           )}
         </View>
       }
-      onEndReached={() => read.hasMore && more.run()}
+      // After a failure it would ask again without pause, so it waits for Show more.
+      onEndReached={() => read.hasMore && !read.error && more.run()}
       refreshing={refresh.busy}
       onRefresh={() => void refresh.run()}
       // It would hold the old first row in place, and hide a new one above it.
