@@ -160,10 +160,17 @@ test("a layout that can't be drawn leads back to the feed", async ({ open, conso
   expect(consoleErrors.splice(0).filter(error => !error.includes('React error #31'))).toEqual([]);
 });
 
-test('a sheet still works when its sliding panel fails to download', async ({ open }) => {
+test('a sheet still works when its sliding panel is slow to download, and then fails', async ({
+  open,
+}) => {
   const page = await open('staff', '/manage/forums', { serviceWorkers: 'block' });
-  await page.route('**/SheetPanel-*.js', route => route.abort());
+  const held = new Promise(hold => page.route('**/SheetPanel-*.js', hold));
   await button(page, 'New forum').click();
+  await expect(
+    page.getByRole('dialog').getByRole('progressbar', { name: 'Loading' })
+  ).toBeVisible();
+  await expect(button(page, 'Close')).toBeVisible();
+  await (await held).abort();
   await field(page, 'Name').fill('Sport');
   await button(page, 'Save forum').click();
   await expect(button(page, 'Move Sport up')).toBeVisible();

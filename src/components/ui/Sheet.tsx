@@ -9,6 +9,7 @@ import { space, themedStyles } from '@/theme';
 import { IconButton } from './Button';
 import { Inline } from './Layout';
 import { ModalLayer } from './ModalLayer';
+import { Skeleton } from './Skeleton';
 import { Text } from './Text';
 
 function StillPanel({ children }: { children: ReactNode }) {
@@ -39,6 +40,14 @@ export function Sheet({ title, onClose, unsaved, children }: Props) {
   async function close() {
     if (!unsaved || (await askToDiscard())) onClose();
   }
+  const heading = (
+    <Inline>
+      <Text variant="section" heading={2} style={styles.title}>
+        {title}
+      </Text>
+      <IconButton label="Close" icon="close" variant="quiet" onPress={() => void close()} />
+    </Inline>
+  );
   return (
     <ModalLayer label={title} onClose={close}>
       <Pressable
@@ -53,13 +62,16 @@ export function Sheet({ title, onClose, unsaved, children }: Props) {
         behavior="padding"
         style={styles.aboveKeyboard}
       >
-        <SheetPanel onSwipedAway={unsaved ? undefined : onClose}>
-          <Inline>
-            <Text variant="section" heading={2} style={styles.title}>
-              {title}
-            </Text>
-            <IconButton label="Close" icon="close" variant="quiet" onPress={() => void close()} />
-          </Inline>
+        <SheetPanel
+          onSwipedAway={unsaved ? undefined : onClose}
+          meanwhile={
+            <StillPanel>
+              {heading}
+              <Skeleton />
+            </StillPanel>
+          }
+        >
+          {heading}
           {children}
         </SheetPanel>
       </KeyboardAvoidingView>
