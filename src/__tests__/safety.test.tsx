@@ -47,3 +47,14 @@ test('the prompt never covers Safety', async () => {
   await sees('Answer');
   expect(screen.queryByText('Go to the lawn')).toBeNull();
 });
+
+test('a push brings up the roll call when the socket has said nothing', async () => {
+  const { push } = await openApp('resident');
+  await sees('Nothing posted yet');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await callAs('staff', 'POST /roll-calls', { body: { message: 'Go to the lawn' } });
+  expect(screen.queryByText('Go to the lawn')).toBeNull();
+  push.deliver({ link: '/roll-call' });
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await sees('Go to the lawn');
+});

@@ -8,6 +8,12 @@ import { useConnection } from '@/store/connection.store';
 import { useAccount } from '@/store/session.store';
 import { useForegroundCount } from './useForeground';
 
+/** A push can arrive while the socket has died unnoticed. */
+function hearPush() {
+  hearEvent('inbox:updated');
+  hearEvent('roll-call:updated');
+}
+
 export function usePushDelivery() {
   const { pushGateway } = useParts();
   const offline = useConnection(state => state.offline);
@@ -26,7 +32,7 @@ export function usePushDelivery() {
       .catch(() => {});
   }, [pushGateway, offline, foregroundCount]);
 
-  useEffect(() => pushGateway?.onReceived(() => hearEvent('inbox:updated')), [pushGateway]);
+  useEffect(() => pushGateway?.onReceived(hearPush), [pushGateway]);
   useEffect(() => pushGateway?.onTapped(({ link }) => router.push(link)), [pushGateway]);
 }
 
