@@ -96,11 +96,7 @@ test("staff replace a PDF, and a resident's saved copy follows", async ({ open, 
   await expect(text(resident, 'Saved on this device')).toBeVisible();
 });
 
-test('the service worker leaves the API alone, and a new one takes over at the next screen', async ({
-  open,
-}) => {
-  const page = await open('resident', '/resources');
-  await shellIsKept(page);
+async function expectNewReleaseToTakeOver(page) {
   // Another address stands for another release: the browser installs it as a new worker.
   await page.evaluate(
     () =>
@@ -111,7 +107,30 @@ test('the service worker leaves the API alone, and a new one takes over at the n
   );
   await Promise.all([page.waitForEvent('load'), text(page, 'Directory').click()]);
   await expect(text(page, 'Sam Lee')).toBeVisible();
+}
+
+test('the service worker leaves the API alone, and a new one takes over at the next screen', async ({
+  open,
+}) => {
+  const page = await open('resident', '/resources');
+  await shellIsKept(page);
+  await expectNewReleaseToTakeOver(page);
 
   const health = await page.goto('/api/v1/health');
   expect([health.fromServiceWorker(), await health.json()]).toEqual([false, { status: 'ok' }]);
+});
+
+test('a page that opened without its service worker also moves to a new release', async ({
+  open,
+}) => {
+  const page = await open('resident', '/resources');
+  await shellIsKept(page);
+  const devtools = await page.context().newCDPSession(page);
+  await Promise.all([
+    page.waitForEvent('load'),
+    devtools.send('Page.reload', { ignoreCache: true }),
+  ]);
+  await expect(text(page, 'Directory')).toBeVisible();
+  expect(await page.evaluate(() => navigator.serviceWorker.controller)).toBeNull();
+  await expectNewReleaseToTakeOver(page);
 });

@@ -8,10 +8,14 @@ export function keepShellOffline() {
   // Absent in some private windows.
   const workers: ServiceWorkerContainer | undefined = navigator.serviceWorker;
   if (!workers) return;
-  let { controller } = workers;
+  let hadRelease = workers.controller !== null;
+  // A page can open without its worker: after a forced reload, or as the first one starts.
+  void workers
+    .getRegistration()
+    .then(found => (hadRelease ||= found?.active?.state === 'activated'));
   workers.addEventListener('controllerchange', () => {
-    superseded = controller !== null;
-    controller = workers.controller;
+    superseded = hadRelease;
+    hadRelease = true;
   });
 
   // It fails offline, and the next check tries again.
